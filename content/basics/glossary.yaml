@@ -1,0 +1,69 @@
+- { hanzi: 王, pinyin: wáng, meaning: 'Vương (họ)', properNoun: true }
+- { hanzi: 急, pinyin: jí, meaning: 'vội, gấp' }
+- { hanzi: 线, pinyin: xiàn, meaning: 'chuyền, dây chuyền' }
+- { hanzi: 请问, pinyin: qǐng wèn, meaning: 'cho hỏi' }
+- { hanzi: 左, pinyin: zuǒ, meaning: 'trái' }
+- { hanzi: 门, pinyin: mén, meaning: 'cửa, cổng' }
+- { hanzi: 门口, pinyin: mén kǒu, meaning: 'cửa, cổng' }
+- { hanzi: 右, pinyin: yòu, meaning: 'phải (hướng)' }
+- { hanzi: 货, pinyin: huò, meaning: 'hàng' }
+- { hanzi: 重, pinyin: zhòng, meaning: 'nặng' }
+- { hanzi: 让开, pinyin: ràng kāi, meaning: 'tránh ra' }
+- { hanzi: 刷, pinyin: shuā, meaning: 'quẹt (thẻ)' }
+- { hanzi: 加, pinyin: jiā, meaning: 'thêm' }
+- { hanzi: 住, pinyin: zhù, meaning: 'ở, trọ' }
+- { hanzi: 丢, pinyin: diū, meaning: 'mất, đánh rơi' }
+- { hanzi: 双, pinyin: shuāng, meaning: 'đôi' }
+- { hanzi: 进去, pinyin: jìn qù, meaning: 'vào trong' }
+- { hanzi: 吵, pinyin: chǎo, meaning: 'ồn' }
+- { hanzi: 摘, pinyin: zhāi, meaning: 'tháo, bỏ ra' }
+- { hanzi: 断电, pinyin: duàn diàn, meaning: 'ngắt điện' }
+- { hanzi: 上锁, pinyin: shàng suǒ, meaning: 'khóa lại' }
+- { hanzi: 挂, pinyin: guà, meaning: 'treo' }
+- { hanzi: 修, pinyin: xiū, meaning: 'sửa' }
+- { hanzi: 地, pinyin: dì, meaning: 'sàn, mặt đất' }
+- { hanzi: 滑, pinyin: huá, meaning: 'trơn' }
+- { hanzi: 进入, pinyin: jìn rù, meaning: 'vào' }
+- { hanzi: 动, pinyin: dòng, meaning: 'động vào, xê dịch' }
+- { hanzi: 响, pinyin: xiǎng, meaning: 'kêu, reo' }
+- { hanzi: 东西, pinyin: dōng xi, meaning: 'đồ đạc' }
+- { hanzi: 消防, pinyin: xiāo fáng, meaning: 'phòng cháy chữa cháy' }
+- { hanzi: 手, pinyin: shǒu, meaning: 'tay' }
+- { hanzi: 刀, pinyin: dāo, meaning: 'dao' }
+- { hanzi: 割, pinyin: gē, meaning: 'cứa, cắt' }
+- { hanzi: 干净, pinyin: gān jìng, meaning: 'sạch' }
+- { hanzi: 纱布, pinyin: shā bù, meaning: 'gạc' }
+- { hanzi: 按住, pinyin: àn zhù, meaning: 'ấn và giữ chặt' }
+- { hanzi: 松手, pinyin: sōng shǒu, meaning: 'buông tay' }
+- { hanzi: 揉, pinyin: róu, meaning: 'dụi' }
+- { hanzi: 水, pinyin: shuǐ, meaning: 'nước' }
+- { hanzi: 最少, pinyin: zuì shǎo, meaning: 'ít nhất' }
+- { hanzi: 处理, pinyin: chǔ lǐ, meaning: 'xử lý' }
+- { hanzi: 医生, pinyin: yī shēng, meaning: 'bác sĩ' }
+- { hanzi: 闻, pinyin: wén, meaning: 'ngửi' }
+- { hanzi: 桶, pinyin: tǒng, meaning: 'thùng phuy, can' }
+- { hanzi: 过去, pinyin: guò qù, meaning: 'đi qua đó' }
+- { hanzi: 盖, pinyin: gài, meaning: 'đậy' }
+- { hanzi: 忘了, pinyin: wàng le, meaning: 'quên, quên mất' }
+- { hanzi: 红, pinyin: hóng, meaning: 'đỏ' }
+- { hanzi: 别人, pinyin: bié ren, meaning: 'người khác' }
+- { hanzi: 算, pinyin: suàn, meaning: 'tính, tính là' }
+- { hanzi: 填, pinyin: tián, meaning: 'điền' }
+- { hanzi: 度, pinyin: dù, meaning: 'độ' }
+- { hanzi: 交, pinyin: jiāo, meaning: 'nộp, đóng' }
+- { hanzi: 保险, pinyin: bǎo xiǎn, meaning: 'bảo hiểm' }
+- { hanzi: 远, pinyin: yuǎn, meaning: 'xa' }
+- { hanzi: 休, pinyin: xiū, meaning: 'nghỉ' }
+- { hanzi: 签, pinyin: qiān, meaning: 'ký' }
+- { hanzi: 带, pinyin: dài, meaning: 'mang theo' }
+- { hanzi: 记, pinyin: jì, meaning: 'ghi' }
+- { hanzi: 柜子, pinyin: guì zi, meaning: 'cái tủ' }
+- { hanzi: 拍照, pinyin: pāi zhào, meaning: 'chụp ảnh' }
+- { hanzi: 讲, pinyin: jiǎng, meaning: 'giảng, nói' }
+- { hanzi: 跑, pinyin: pǎo, meaning: 'chạy' }
+- { hanzi: 锁, pinyin: suǒ, meaning: 'khóa' }
+- { hanzi: 运, pinyin: yùn, meaning: 'chở, vận chuyển' }
+- { hanzi: 晕, pinyin: yūn, meaning: 'choáng, chóng mặt' }
+- { hanzi: 了, sense: anymore, pinyin: le, meaning: 'nữa (sau “không”, “đừng”)' }
+- { hanzi: 怎么了, pinyin: zěn me le, meaning: 'sao thế?' }
+- { hanzi: 的, sense: emphasis, pinyin: de, meaning: 'đấy (nhấn mạnh ở cuối câu)' }

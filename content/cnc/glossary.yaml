@@ -1,0 +1,143 @@
+# Untaught words that the sentences of this track use, in pinyin order.
+- { hanzi: 把, sense: measure, pinyin: bǎ, meaning: 'con, cái (dao, dụng cụ có cán)' }
+- { hanzi: 搬, pinyin: bān, meaning: 'khiêng, chuyển' }
+- { hanzi: 板, pinyin: bǎn, meaning: 'tấm' }
+- { hanzi: 保证, pinyin: bǎo zhèng, meaning: 'bảo đảm' }
+- { hanzi: 必须, pinyin: bì xū, meaning: 'bắt buộc phải' }
+- { hanzi: 边, pinyin: biān, meaning: 'cạnh, mép' }
+- { hanzi: 不, sense: potential, pinyin: bu, meaning: 'không… được (giữa động từ và kết quả)', pinyinIntended: true }
+- { hanzi: 不, sense: question, pinyin: bu, meaning: 'có… không? (giữa hai từ lặp lại)', pinyinIntended: true }
+- { hanzi: 不错, pinyin: bù cuò, meaning: 'tốt, khá' }
+- { hanzi: 不然, pinyin: bù rán, meaning: 'không thì, kẻo' }
+- { hanzi: 擦, pinyin: cā, meaning: 'lau' }
+- { hanzi: 仓库, pinyin: cāng kù, meaning: 'kho' }
+- { hanzi: 槽, pinyin: cáo, meaning: 'rãnh' }
+- { hanzi: 侧面, pinyin: cè miàn, meaning: 'mặt bên' }
+- { hanzi: 差, pinyin: chà, meaning: 'lệch, chênh; còn thiếu' }
+- { hanzi: 查, pinyin: chá, meaning: 'kiểm tra' }
+- { hanzi: 车, pinyin: chē, meaning: 'tiện' }
+- { hanzi: 车间, pinyin: chē jiān, meaning: 'xưởng' }
+- { hanzi: 重新, pinyin: chóng xīn, meaning: 'lại (làm lại lần nữa)' }
+- { hanzi: 抽屉, pinyin: chōu ti, meaning: 'ngăn kéo' }
+- { hanzi: 穿, pinyin: chuān, meaning: 'thủng, xuyên qua' }
+- { hanzi: 吹, pinyin: chuī, meaning: 'thổi, xịt hơi' }
+- { hanzi: 粗车, pinyin: cū chē, meaning: 'tiện thô' }
+- { hanzi: 打, sense: pump, pinyin: dǎ, meaning: 'bơm' }
+- { hanzi: 打, sense: switch, pinyin: dǎ, meaning: 'gạt, chuyển (công tắc, chế độ)' }
+- { hanzi: 打开, pinyin: dǎ kāi, meaning: 'mở ra, bật lên' }
+- { hanzi: 戴, pinyin: dài, meaning: 'đeo' }
+- { hanzi: 刀, pinyin: dāo, meaning: 'dao' }
+- { hanzi: 刀, sense: pass, pinyin: dāo, meaning: 'lát cắt, lượt dao' }
+- { hanzi: 道, pinyin: dào, meaning: 'lượng từ của công đoạn, vết' }
+- { hanzi: 的, sense: emphasis, pinyin: de, meaning: 'đấy, vậy (hỏi về việc đã làm)' }
+- { hanzi: 低于, pinyin: dī yú, meaning: 'thấp hơn' }
+- { hanzi: 电工, pinyin: diàn gōng, meaning: 'thợ điện' }
+- { hanzi: 动, pinyin: dòng, meaning: 'động vào; xê dịch' }
+- { hanzi: 度, pinyin: dù, meaning: 'độ' }
+- { hanzi: 对, sense: set, pinyin: duì, meaning: 'so, set (dao)' }
+- { hanzi: 对着, pinyin: duì zhe, meaning: 'chĩa vào, hướng vào' }
+- { hanzi: 多, sense: how, pinyin: duō, meaning: 'bao nhiêu (trước tính từ)' }
+- { hanzi: 多大, pinyin: duō dà, meaning: 'cỡ bao nhiêu' }
+- { hanzi: 分开, pinyin: fēn kāi, meaning: 'tách riêng' }
+- { hanzi: 改, pinyin: gǎi, meaning: 'sửa, đổi' }
+- { hanzi: 干净, pinyin: gān jìng, meaning: 'sạch' }
+- { hanzi: 刚好, pinyin: gāng hǎo, meaning: 'vừa đúng' }
+- { hanzi: 够, pinyin: gòu, meaning: 'đủ' }
+- { hanzi: 挂牌, pinyin: guà pái, meaning: 'treo biển báo' }
+- { hanzi: 好, sense: easy, pinyin: hǎo, meaning: 'dễ (trước động từ)' }
+- { hanzi: 盒, pinyin: hé, meaning: 'hộp' }
+- { hanzi: 核对, pinyin: hé duì, meaning: 'đối chiếu' }
+- { hanzi: 合格, pinyin: hé gé, meaning: 'đạt' }
+- { hanzi: 红线, pinyin: hóng xiàn, meaning: 'vạch đỏ' }
+- { hanzi: 厚, pinyin: hòu, meaning: 'dày' }
+- { hanzi: 后面, pinyin: hòu miàn, meaning: 'phía sau', pinyinIntended: true }
+- { hanzi: 护目镜, pinyin: hù mù jìng, meaning: 'kính bảo hộ' }
+- { hanzi: 机, pinyin: jī, meaning: 'máy' }
+- { hanzi: 记录, pinyin: jì lù, meaning: 'sổ ghi chép' }
+- { hanzi: 加, pinyin: jiā, meaning: 'thêm, châm thêm' }
+- { hanzi: 减, pinyin: jiǎn, meaning: 'trừ, bớt' }
+- { hanzi: 件, pinyin: jiàn, meaning: 'con, cái (đếm hàng)' }
+- { hanzi: 交, pinyin: jiāo, meaning: 'giao, nộp' }
+- { hanzi: 角, pinyin: jiǎo, meaning: 'góc' }
+- { hanzi: 借, pinyin: jiè, meaning: 'mượn, cho mượn' }
+- { hanzi: 接, pinyin: jiē, meaning: 'đỡ, hứng' }
+- { hanzi: 紧, pinyin: jǐn, meaning: 'chặt, sát' }
+- { hanzi: 进去, pinyin: jìn qù, meaning: 'vào trong' }
+- { hanzi: 精车, pinyin: jīng chē, meaning: 'tiện tinh' }
+- { hanzi: 开, sense: operate, pinyin: kāi, meaning: 'chạy, đứng (máy)' }
+- { hanzi: 开始, pinyin: kāi shǐ, meaning: 'bắt đầu' }
+- { hanzi: 看病, pinyin: kàn bìng, meaning: 'đi khám bệnh' }
+- { hanzi: 靠, pinyin: kào, meaning: 'tì, tựa vào' }
+- { hanzi: 孔, pinyin: kǒng, meaning: 'lỗ' }
+- { hanzi: 口罩, pinyin: kǒu zhào, meaning: 'khẩu trang' }
+- { hanzi: 拉, pinyin: lā, meaning: 'kéo' }
+- { hanzi: 了, sense: anymore, pinyin: le, meaning: 'nữa (sau “không”, “đừng”)' }
+- { hanzi: 亮, pinyin: liàng, meaning: 'sáng, bóng' }
+- { hanzi: 两边, pinyin: liǎng biān, meaning: 'hai bên' }
+- { hanzi: 料, pinyin: liào, meaning: 'phôi, vật liệu' }
+- { hanzi: 裂, pinyin: liè, meaning: 'nứt' }
+- { hanzi: 领, pinyin: lǐng, meaning: 'lĩnh, nhận' }
+- { hanzi: 留, pinyin: liú, meaning: 'để lại, chừa lại' }
+- { hanzi: 绿色, pinyin: lǜ sè, meaning: 'màu xanh lá' }
+- { hanzi: 乱, pinyin: luàn, meaning: 'lung tung, bừa' }
+- { hanzi: 螺丝, pinyin: luó sī, meaning: 'ốc vít' }
+- { hanzi: 满, pinyin: mǎn, meaning: 'đầy' }
+- { hanzi: 慢慢, pinyin: màn màn, meaning: 'từ từ' }
+- { hanzi: 门, pinyin: mén, meaning: 'cửa' }
+- { hanzi: 门口, pinyin: mén kǒu, meaning: 'cửa ra vào' }
+- { hanzi: 面, pinyin: miàn, meaning: 'mặt' }
+- { hanzi: 面罩, pinyin: miàn zhào, meaning: 'mặt nạ bảo hộ' }
+- { hanzi: 明白, pinyin: míng bai, meaning: 'hiểu' }
+- { hanzi: 哪边, pinyin: nǎ biān, meaning: 'bên nào' }
+- { hanzi: 拧, pinyin: nǐng, meaning: 'vặn, siết' }
+- { hanzi: 旁边, pinyin: páng biān, meaning: 'bên cạnh' }
+- { hanzi: 跑, pinyin: pǎo, meaning: 'chạy' }
+- { hanzi: 碰, pinyin: pèng, meaning: 'đụng, chạm, va' }
+- { hanzi: 前面, pinyin: qián miàn, meaning: 'phía trước; trước đó' }
+- { hanzi: 签字, pinyin: qiān zì, meaning: 'ký tên' }
+- { hanzi: 清, pinyin: qīng, meaning: 'dọn, làm sạch' }
+- { hanzi: 轻, pinyin: qīng, meaning: 'nhẹ' }
+- { hanzi: 请假, pinyin: qǐng jià, meaning: 'xin nghỉ' }
+- { hanzi: 请假单, pinyin: qǐng jià dān, meaning: 'đơn xin nghỉ' }
+- { hanzi: 上来, pinyin: shàng lái, meaning: 'lên, đi lên' }
+- { hanzi: 上锁, pinyin: shàng suǒ, meaning: 'khóa lại' }
+- { hanzi: 伸, pinyin: shēn, meaning: 'thò, đưa ra' }
+- { hanzi: 深, pinyin: shēn, meaning: 'sâu' }
+- { hanzi: 升, pinyin: shēng, meaning: 'lít' }
+- { hanzi: 生产, pinyin: shēng chǎn, meaning: 'sản xuất' }
+- { hanzi: 声音, pinyin: shēng yīn, meaning: 'tiếng, âm thanh' }
+- { hanzi: 手, pinyin: shǒu, meaning: 'tay' }
+- { hanzi: 手套, pinyin: shǒu tào, meaning: 'găng tay' }
+- { hanzi: 水, pinyin: shuǐ, meaning: 'nước' }
+- { hanzi: 水管, pinyin: shuǐ guǎn, meaning: 'ống nước' }
+- { hanzi: 烫, pinyin: tàng, meaning: 'nóng bỏng' }
+- { hanzi: 停, pinyin: tíng, meaning: 'dừng' }
+- { hanzi: 同意, pinyin: tóng yì, meaning: 'đồng ý' }
+- { hanzi: 涂, pinyin: tú, meaning: 'bôi, quét' }
+- { hanzi: 洗, pinyin: xǐ, meaning: 'rửa' }
+- { hanzi: 细, pinyin: xì, meaning: 'mịn, nhỏ' }
+- { hanzi: 铣, pinyin: xǐ, meaning: 'phay' }
+- { hanzi: 下, sense: times, pinyin: xià, meaning: 'cái, nhát (đếm số lần)' }
+- { hanzi: 下班, pinyin: xià bān, meaning: 'tan ca' }
+- { hanzi: 下面, pinyin: xià miàn, meaning: 'bên dưới' }
+- { hanzi: 修, pinyin: xiū, meaning: 'sửa' }
+- { hanzi: 选, pinyin: xuǎn, meaning: 'chọn' }
+- { hanzi: 学, pinyin: xué, meaning: 'học' }
+- { hanzi: 摇, pinyin: yáo, meaning: 'quay (tay quay)' }
+- { hanzi: 要求, pinyin: yāo qiú, meaning: 'yêu cầu' }
+- { hanzi: 以内, pinyin: yǐ nèi, meaning: 'trong phạm vi, không quá' }
+- { hanzi: 以上, pinyin: yǐ shàng, meaning: 'trở lên' }
+- { hanzi: 油, pinyin: yóu, meaning: 'dầu' }
+- { hanzi: 右边, pinyin: yòu bian, meaning: 'bên phải' }
+- { hanzi: 脏, pinyin: zāng, meaning: 'bẩn' }
+- { hanzi: 支, pinyin: zhī, meaning: 'mũi, cây (vật thon dài)' }
+- { hanzi: 直接, pinyin: zhí jiē, meaning: 'luôn, trực tiếp' }
+- { hanzi: 重, pinyin: zhòng, meaning: 'nặng' }
+- { hanzi: 中间, pinyin: zhōng jiān, meaning: 'ở giữa' }
+- { hanzi: 周, pinyin: zhōu, meaning: 'tuần' }
+- { hanzi: 周五, pinyin: zhōu wǔ, meaning: 'thứ Sáu' }
+- { hanzi: 装, pinyin: zhuāng, meaning: 'lắp' }
+- { hanzi: 准, pinyin: zhǔn, meaning: 'chính xác, chuẩn' }
+- { hanzi: 钻, pinyin: zuān, meaning: 'khoan' }
+- { hanzi: 昨晚, pinyin: zuó wǎn, meaning: 'đêm qua' }
+- { hanzi: 左右, pinyin: zuǒ yòu, meaning: 'khoảng, chừng' }

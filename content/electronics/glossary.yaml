@@ -1,0 +1,137 @@
+- { hanzi: 把, sense: measure, pinyin: bǎ, meaning: 'cái (dụng cụ có tay cầm)' }
+- { hanzi: 白班, pinyin: bái bān, meaning: 'ca ngày' }
+- { hanzi: 包, pinyin: bāo, meaning: 'gói' }
+- { hanzi: 报, pinyin: bào, meaning: 'báo' }
+- { hanzi: 包住, pinyin: bāo zhù, meaning: 'trùm kín' }
+- { hanzi: 边上, pinyin: biān shàng, meaning: 'ở mép' }
+- { hanzi: 变形, pinyin: biàn xíng, meaning: 'biến dạng' }
+- { hanzi: 别的, pinyin: bié de, meaning: 'khác' }
+- { hanzi: 补, pinyin: bǔ, meaning: 'bù, làm bù' }
+- { hanzi: 不, sense: potential, pinyin: bu, meaning: 'không… được (giữa động từ và kết quả)', pinyinIntended: true }
+- { hanzi: 不, sense: question, pinyin: bu, meaning: 'có… không? (giữa hai từ lặp lại)', pinyinIntended: true }
+- { hanzi: 不错, pinyin: bù cuò, meaning: 'khá, tốt' }
+- { hanzi: 查, pinyin: chá, meaning: 'kiểm tra, tra' }
+- { hanzi: 差, pinyin: chà, meaning: 'thiếu, còn kém' }
+- { hanzi: 拆开, pinyin: chāi kāi, meaning: 'tháo ra, mở ra' }
+- { hanzi: 车间, pinyin: chē jiān, meaning: 'xưởng' }
+- { hanzi: 重复, pinyin: chóng fù, meaning: 'trùng, lặp lại' }
+- { hanzi: 重新, pinyin: chóng xīn, meaning: 'lại (làm lại từ đầu)' }
+- { hanzi: 处理, pinyin: chǔ lǐ, meaning: 'xử lý' }
+- { hanzi: 出炉, pinyin: chū lú, meaning: 'ra lò' }
+- { hanzi: 出门, pinyin: chū mén, meaning: 'ra khỏi cửa' }
+- { hanzi: 出去, pinyin: chū qù, meaning: 'ra ngoài' }
+- { hanzi: 穿, pinyin: chuān, meaning: 'mặc' }
+- { hanzi: 打开, pinyin: dǎ kāi, meaning: 'mở ra' }
+- { hanzi: 戴, pinyin: dài, meaning: 'đeo, đội' }
+- { hanzi: 袋, pinyin: dài, meaning: 'túi' }
+- { hanzi: 单独, pinyin: dān dú, meaning: 'riêng' }
+- { hanzi: 灯, pinyin: dēng, meaning: 'đèn' }
+- { hanzi: 等等, pinyin: děng děng, meaning: 'khoan đã' }
+- { hanzi: 地方, pinyin: dì fang, meaning: 'chỗ, nơi' }
+- { hanzi: 地上, pinyin: dì shang, meaning: 'dưới đất, trên sàn' }
+- { hanzi: 电, pinyin: diàn, meaning: 'điện' }
+- { hanzi: 度, pinyin: dù, meaning: 'độ' }
+- { hanzi: 堵, pinyin: dǔ, meaning: 'tắc' }
+- { hanzi: 短, pinyin: duǎn, meaning: 'ngắn' }
+- { hanzi: 断电, pinyin: duàn diàn, meaning: 'ngắt điện' }
+- { hanzi: 对不起, pinyin: duì bu qǐ, meaning: 'xin lỗi' }
+- { hanzi: 耳朵, pinyin: ěr duo, meaning: 'tai' }
+- { hanzi: 反, pinyin: fǎn, meaning: 'ngược' }
+- { hanzi: 改, pinyin: gǎi, meaning: 'sửa, đổi' }
+- { hanzi: 盖, pinyin: gài, meaning: 'đậy' }
+- { hanzi: 干, pinyin: gān, meaning: 'khô' }
+- { hanzi: 干净, pinyin: gān jìng, meaning: 'sạch' }
+- { hanzi: 隔热, pinyin: gé rè, meaning: 'cách nhiệt' }
+- { hanzi: 够, pinyin: gòu, meaning: 'đủ' }
+- { hanzi: 拐, pinyin: guǎi, meaning: 'rẽ' }
+- { hanzi: 光滑, pinyin: guāng huá, meaning: 'nhẵn, trơn láng' }
+- { hanzi: 过期, pinyin: guò qī, meaning: 'hết hạn' }
+- { hanzi: 好像, pinyin: hǎo xiàng, meaning: 'hình như' }
+- { hanzi: 盒, pinyin: hé, meaning: 'hộp' }
+- { hanzi: 核对, pinyin: hé duì, meaning: 'đối chiếu' }
+- { hanzi: 黑, pinyin: hēi, meaning: 'đen' }
+- { hanzi: 后面, pinyin: hòu miàn, meaning: 'phía sau', pinyinIntended: true }
+- { hanzi: 货, pinyin: huò, meaning: 'hàng' }
+- { hanzi: 记, pinyin: jì, meaning: 'ghi lại' }
+- { hanzi: 机器, pinyin: jī qì, meaning: 'máy' }
+- { hanzi: 加, pinyin: jiā, meaning: 'thêm' }
+- { hanzi: 架子, pinyin: jià zi, meaning: 'giá, kệ' }
+- { hanzi: 角, pinyin: jiǎo, meaning: 'góc' }
+- { hanzi: 借, pinyin: jiè, meaning: 'mượn, cho mượn' }
+- { hanzi: 接班, pinyin: jiē bān, meaning: 'nhận ca' }
+- { hanzi: 紧, pinyin: jǐn, meaning: 'chặt' }
+- { hanzi: 进去, pinyin: jìn qù, meaning: 'vào trong' }
+- { hanzi: 旧, pinyin: jiù, meaning: 'cũ' }
+- { hanzi: 开机, pinyin: kāi jī, meaning: 'bật máy' }
+- { hanzi: 开始, pinyin: kāi shǐ, meaning: 'bắt đầu' }
+- { hanzi: 看看, pinyin: kàn kan, meaning: 'xem thử' }
+- { hanzi: 克, pinyin: kè, meaning: 'gam' }
+- { hanzi: 可能, pinyin: kě néng, meaning: 'có thể, có lẽ' }
+- { hanzi: 空, pinyin: kōng, meaning: 'rỗng' }
+- { hanzi: 拉, pinyin: lā, meaning: 'kéo' }
+- { hanzi: 来, sense: volunteer, pinyin: lái, meaning: 'để… làm (nhận làm việc đó)' }
+- { hanzi: 里面, pinyin: lǐ miàn, meaning: 'bên trong' }
+- { hanzi: 连, pinyin: lián, meaning: 'nối, kết nối' }
+- { hanzi: 连续, pinyin: lián xù, meaning: 'liên tiếp' }
+- { hanzi: 凉, pinyin: liáng, meaning: 'nguội' }
+- { hanzi: 亮, pinyin: liàng, meaning: 'sáng' }
+- { hanzi: 量, pinyin: liáng, meaning: 'đo' }
+- { hanzi: 乱, pinyin: luàn, meaning: 'lung tung, tùy tiện' }
+- { hanzi: 满, pinyin: mǎn, meaning: 'đầy' }
+- { hanzi: 秒, pinyin: miǎo, meaning: 'giây' }
+- { hanzi: 摸, pinyin: mō, meaning: 'sờ' }
+- { hanzi: 黏, pinyin: nián, meaning: 'dính' }
+- { hanzi: 盘, pinyin: pán, meaning: 'cuộn, khay (đếm liệu)' }
+- { hanzi: 旁边, pinyin: páng biān, meaning: 'bên cạnh' }
+- { hanzi: 碰, pinyin: pèng, meaning: 'chạm, đụng' }
+- { hanzi: 瓶, pinyin: píng, meaning: 'lọ, hũ' }
+- { hanzi: 破, pinyin: pò, meaning: 'rách, thủng' }
+- { hanzi: 齐, pinyin: qí, meaning: 'đủ bộ' }
+- { hanzi: 千万, pinyin: qiān wàn, meaning: 'tuyệt đối (khi dặn dò)' }
+- { hanzi: 清, pinyin: qīng, meaning: 'rõ' }
+- { hanzi: 轻, pinyin: qīng, meaning: 'nhẹ' }
+- { hanzi: 请假, pinyin: qǐng jià, meaning: 'xin nghỉ' }
+- { hanzi: 轻轻, pinyin: qīng qīng, meaning: 'nhẹ nhàng' }
+- { hanzi: 热, pinyin: rè, meaning: 'nóng' }
+- { hanzi: 扔, pinyin: rēng, meaning: 'vứt, ném' }
+- { hanzi: 容易, pinyin: róng yì, meaning: 'dễ' }
+- { hanzi: 软件, pinyin: ruǎn jiàn, meaning: 'phần mềm' }
+- { hanzi: 伤, pinyin: shāng, meaning: 'làm xước, làm hỏng' }
+- { hanzi: 上, sense: result, pinyin: shàng, meaning: 'vào, được (sau động từ)' }
+- { hanzi: 上面, pinyin: shàng miàn, meaning: 'phía trên' }
+- { hanzi: 上去, pinyin: shàng qù, meaning: 'lên, vào (sau động từ)' }
+- { hanzi: 伸手, pinyin: shēn shǒu, meaning: 'thò tay' }
+- { hanzi: 声音, pinyin: shēng yīn, meaning: 'tiếng, âm thanh' }
+- { hanzi: 试, pinyin: shì, meaning: 'thử' }
+- { hanzi: 手, pinyin: shǒu, meaning: 'tay' }
+- { hanzi: 手套, pinyin: shǒu tào, meaning: 'găng tay' }
+- { hanzi: 水, pinyin: shuǐ, meaning: 'nước' }
+- { hanzi: 松, pinyin: sōng, meaning: 'lỏng' }
+- { hanzi: 烫, pinyin: tàng, meaning: 'nóng bỏng' }
+- { hanzi: 调, pinyin: tiáo, meaning: 'chỉnh' }
+- { hanzi: 贴紧, pinyin: tiē jǐn, meaning: 'áp sát' }
+- { hanzi: 停, pinyin: tíng, meaning: 'dừng' }
+- { hanzi: 停机, pinyin: tíng jī, meaning: 'dừng máy' }
+- { hanzi: 停线, pinyin: tíng xiàn, meaning: 'dừng chuyền' }
+- { hanzi: 头晕, pinyin: tóu yūn, meaning: 'chóng mặt' }
+- { hanzi: 退后, pinyin: tuì hòu, meaning: 'lùi lại' }
+- { hanzi: 忘, pinyin: wàng, meaning: 'quên' }
+- { hanzi: 危险, pinyin: wēi xiǎn, meaning: 'nguy hiểm' }
+- { hanzi: 锡, pinyin: xī, meaning: 'thiếc' }
+- { hanzi: 下班, pinyin: xià bān, meaning: 'tan ca' }
+- { hanzi: 下面, pinyin: xià miàn, meaning: 'phía dưới' }
+- { hanzi: 线, pinyin: xiàn, meaning: 'chuyền' }
+- { hanzi: 线, sense: wire, pinyin: xiàn, meaning: 'dây' }
+- { hanzi: 压力, pinyin: yā lì, meaning: 'lực ép, áp lực' }
+- { hanzi: 样品, pinyin: yàng pǐn, meaning: 'hàng mẫu' }
+- { hanzi: 医务室, pinyin: yī wù shì, meaning: 'phòng y tế' }
+- { hanzi: 窄, pinyin: zhǎi, meaning: 'hẹp' }
+- { hanzi: 沾, pinyin: zhān, meaning: 'thấm, dính' }
+- { hanzi: 正常, pinyin: zhèng cháng, meaning: 'bình thường' }
+- { hanzi: 直, pinyin: zhí, meaning: 'thẳng' }
+- { hanzi: 指, pinyin: zhǐ, meaning: 'chỉ (bằng tay)' }
+- { hanzi: 桌, pinyin: zhuō, meaning: 'bàn' }
+- { hanzi: 走开, pinyin: zǒu kāi, meaning: 'tránh ra' }
+- { hanzi: 左, pinyin: zuǒ, meaning: 'bên trái' }
+- { hanzi: 左上角, pinyin: zuǒ shàng jiǎo, meaning: 'góc trên bên trái' }
+- { hanzi: 坐下, pinyin: zuò xia, meaning: 'ngồi xuống' }

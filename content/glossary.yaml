@@ -1,0 +1,284 @@
+# Pronouns and question words
+- { hanzi: 我, pinyin: wǒ, meaning: 'tôi (em, anh, chị…: người nói)' }
+- { hanzi: 你, pinyin: nǐ, meaning: 'bạn (em, anh, chị…: người nghe)' }
+- { hanzi: 您, pinyin: nín, meaning: 'ông, bà, anh, chị (kính trọng)' }
+- { hanzi: 他, pinyin: tā, meaning: 'anh ấy, ông ấy' }
+- { hanzi: 她, pinyin: tā, meaning: 'chị ấy, cô ấy' }
+- { hanzi: 它, pinyin: tā, meaning: 'nó (đồ vật)' }
+- { hanzi: 我们, pinyin: wǒ men, meaning: 'chúng tôi, chúng ta' }
+- { hanzi: 你们, pinyin: nǐ men, meaning: 'các bạn, các anh chị' }
+- { hanzi: 他们, pinyin: tā men, meaning: 'họ' }
+- { hanzi: 大家, pinyin: dà jiā, meaning: 'mọi người' }
+- { hanzi: 自己, pinyin: zì jǐ, meaning: 'tự mình' }
+- { hanzi: 这, pinyin: zhè, meaning: 'này, đây' }
+- { hanzi: 那, pinyin: nà, meaning: 'kia, đó; vậy thì' }
+- { hanzi: 哪, pinyin: nǎ, meaning: 'nào' }
+- { hanzi: 这个, pinyin: zhè ge, meaning: 'cái này; này' }
+- { hanzi: 那个, pinyin: nà ge, meaning: 'cái kia; kia' }
+- { hanzi: 哪个, pinyin: nǎ ge, meaning: 'cái nào; nào' }
+- { hanzi: 这些, pinyin: zhè xiē, meaning: 'những cái này' }
+- { hanzi: 那些, pinyin: nà xiē, meaning: 'những cái kia' }
+- { hanzi: 这里, pinyin: zhè lǐ, meaning: 'ở đây, chỗ này' }
+- { hanzi: 那里, pinyin: nà lǐ, meaning: 'ở đó, chỗ kia', pinyinIntended: true }
+- { hanzi: 哪里, pinyin: nǎ lǐ, meaning: 'ở đâu, chỗ nào' }
+- { hanzi: 这边, pinyin: zhè biān, meaning: 'bên này' }
+- { hanzi: 那边, pinyin: nà biān, meaning: 'bên kia', pinyinIntended: true }
+- { hanzi: 这样, pinyin: zhè yàng, meaning: 'như thế này' }
+- { hanzi: 这么, pinyin: zhè me, meaning: 'thế này, đến thế' }
+- { hanzi: 谁, pinyin: shéi, meaning: 'ai' }
+- { hanzi: 什么, pinyin: shén me, meaning: 'gì, cái gì' }
+- { hanzi: 怎么, pinyin: zěn me, meaning: 'thế nào; sao lại' }
+- { hanzi: 怎么样, pinyin: zěn me yàng, meaning: 'thế nào, ra sao' }
+- { hanzi: 怎么办, pinyin: zěn me bàn, meaning: 'làm sao đây' }
+- { hanzi: 为什么, pinyin: wèi shén me, meaning: 'tại sao' }
+- { hanzi: 多少, pinyin: duō shao, meaning: 'bao nhiêu' }
+- { hanzi: 多久, pinyin: duō jiǔ, meaning: 'bao lâu' }
+- { hanzi: 几, pinyin: jǐ, meaning: 'mấy; vài' }
+- { hanzi: 每, pinyin: měi, meaning: 'mỗi' }
+
+# Particles
+- { hanzi: 的, pinyin: de, meaning: 'của; cái (mà…); nối mô tả với danh từ' }
+- { hanzi: 了, pinyin: le, meaning: 'rồi (đã xảy ra, đã thay đổi)' }
+- { hanzi: 吗, pinyin: ma, meaning: '…không? …chưa? (để hỏi)' }
+- { hanzi: 呢, pinyin: ne, meaning: 'thế còn…? đâu? đấy (cuối câu)' }
+- { hanzi: 吧, pinyin: ba, meaning: 'nhé, đi; chứ (cuối câu)' }
+- { hanzi: 啊, pinyin: a, meaning: 'à, nhé, đấy (cuối câu)' }
+- { hanzi: 着, pinyin: zhe, meaning: 'đang, cứ (giữ nguyên trạng thái)' }
+- { hanzi: 得, pinyin: de, meaning: 'nối động từ với mức độ, khả năng' }
+- { hanzi: 过, pinyin: guò, meaning: 'qua' }
+- { hanzi: 过, sense: experience, pinyin: guo, meaning: 'đã, từng (sau động từ)' }
+
+# Prepositions and conjunctions
+- { hanzi: 把, pinyin: bǎ, meaning: 'đem, lấy (đưa vật lên trước động từ)' }
+- { hanzi: 被, pinyin: bèi, meaning: 'bị' }
+- { hanzi: 在, pinyin: zài, meaning: 'ở; đang' }
+- { hanzi: 给, pinyin: gěi, meaning: 'cho, đưa cho' }
+- { hanzi: 跟, pinyin: gēn, meaning: 'với; theo' }
+- { hanzi: 和, pinyin: hé, meaning: 'và, với' }
+- { hanzi: 从, pinyin: cóng, meaning: 'từ' }
+- { hanzi: 往, pinyin: wǎng, meaning: 'về phía' }
+- { hanzi: 比, pinyin: bǐ, meaning: 'hơn, so với' }
+- { hanzi: 按, pinyin: àn, meaning: 'theo; nhấn' }
+- { hanzi: 让, pinyin: ràng, meaning: 'bảo, để cho' }
+- { hanzi: 因为, pinyin: yīn wèi, meaning: 'vì' }
+- { hanzi: 所以, pinyin: suǒ yǐ, meaning: 'cho nên' }
+- { hanzi: 但是, pinyin: dàn shì, meaning: 'nhưng' }
+- { hanzi: 如果, pinyin: rú guǒ, meaning: 'nếu' }
+- { hanzi: 还是, pinyin: hái shi, meaning: 'hay là; vẫn' }
+- { hanzi: 或者, pinyin: huò zhě, meaning: 'hoặc' }
+- { hanzi: 然后, pinyin: rán hòu, meaning: 'sau đó' }
+
+# Adverbs
+- { hanzi: 不, pinyin: bù, meaning: 'không' }
+- { hanzi: 没, pinyin: méi, meaning: 'chưa, không (có)' }
+- { hanzi: 没有, pinyin: méi yǒu, meaning: 'không có; chưa' }
+- { hanzi: 别, pinyin: bié, meaning: 'đừng' }
+- { hanzi: 不要, pinyin: bù yào, meaning: 'đừng; không lấy' }
+- { hanzi: 不用, pinyin: bù yòng, meaning: 'không cần' }
+- { hanzi: 先, pinyin: xiān, meaning: 'trước, trước tiên' }
+- { hanzi: 再, pinyin: zài, meaning: 'nữa, lại; rồi mới' }
+- { hanzi: 又, pinyin: yòu, meaning: 'lại (đã lặp lại)' }
+- { hanzi: 也, pinyin: yě, meaning: 'cũng' }
+- { hanzi: 都, pinyin: dōu, meaning: 'đều, tất cả' }
+- { hanzi: 还, pinyin: hái, meaning: 'còn, vẫn' }
+- { hanzi: 就, pinyin: jiù, meaning: 'thì, là; ngay; chính là' }
+- { hanzi: 才, pinyin: cái, meaning: 'mới, chỉ mới' }
+- { hanzi: 只, pinyin: zhǐ, meaning: 'chỉ' }
+- { hanzi: 很, pinyin: hěn, meaning: 'rất' }
+- { hanzi: 太, pinyin: tài, meaning: 'quá' }
+- { hanzi: 真, pinyin: zhēn, meaning: 'thật' }
+- { hanzi: 最, pinyin: zuì, meaning: 'nhất' }
+- { hanzi: 更, pinyin: gèng, meaning: 'hơn, càng' }
+- { hanzi: 有点, pinyin: yǒu diǎn, meaning: 'hơi, có chút' }
+- { hanzi: 一点, pinyin: yī diǎn, meaning: 'một chút' }
+- { hanzi: 一下, pinyin: yī xià, meaning: 'một chút, một cái (sau động từ)' }
+- { hanzi: 一起, pinyin: yī qǐ, meaning: 'cùng nhau' }
+- { hanzi: 一直, pinyin: yī zhí, meaning: 'suốt, liên tục; thẳng' }
+- { hanzi: 一定, pinyin: yī dìng, meaning: 'nhất định' }
+- { hanzi: 一共, pinyin: yī gòng, meaning: 'tổng cộng' }
+- { hanzi: 已经, pinyin: yǐ jīng, meaning: 'đã' }
+- { hanzi: 刚, pinyin: gāng, meaning: 'vừa mới' }
+- { hanzi: 马上, pinyin: mǎ shàng, meaning: 'ngay lập tức' }
+
+# Complements and positions
+- { hanzi: 上, pinyin: shàng, meaning: 'trên; lên' }
+- { hanzi: 下, pinyin: xià, meaning: 'dưới; xuống; tiếp theo' }
+- { hanzi: 里, pinyin: lǐ, meaning: 'trong' }
+- { hanzi: 前, pinyin: qián, meaning: 'trước' }
+- { hanzi: 后, pinyin: hòu, meaning: 'sau' }
+- { hanzi: 到, pinyin: dào, meaning: 'đến, tới; được (sau động từ)' }
+- { hanzi: 完, pinyin: wán, meaning: 'xong, hết' }
+- { hanzi: 掉, pinyin: diào, meaning: 'rơi; đi, mất (sau động từ)' }
+- { hanzi: 出来, pinyin: chū lái, meaning: 'ra' }
+- { hanzi: 起来, pinyin: qǐ lai, meaning: 'lên, lại (sau động từ)' }
+- { hanzi: 下来, pinyin: xià lai, meaning: 'xuống, ra (sau động từ)' }
+- { hanzi: 过来, pinyin: guò lái, meaning: 'lại đây, qua đây' }
+- { hanzi: 了, sense: able, pinyin: liǎo, meaning: 'được, nổi (chỉ khả năng)' }
+
+# Verbs
+- { hanzi: 是, pinyin: shì, meaning: 'là; đúng' }
+- { hanzi: 有, pinyin: yǒu, meaning: 'có' }
+- { hanzi: 要, pinyin: yào, meaning: 'cần, phải; muốn; sắp' }
+- { hanzi: 得, sense: must, pinyin: děi, meaning: 'phải' }
+- { hanzi: 能, pinyin: néng, meaning: 'có thể, được' }
+- { hanzi: 会, pinyin: huì, meaning: 'biết (làm); sẽ' }
+- { hanzi: 可以, pinyin: kě yǐ, meaning: 'được, có thể' }
+- { hanzi: 想, pinyin: xiǎng, meaning: 'muốn; nghĩ' }
+- { hanzi: 请, pinyin: qǐng, meaning: 'mời, xin' }
+- { hanzi: 来, pinyin: lái, meaning: 'đến, lại; để (ai đó làm)' }
+- { hanzi: 去, pinyin: qù, meaning: 'đi (đến đâu)' }
+- { hanzi: 走, pinyin: zǒu, meaning: 'đi, rời đi' }
+- { hanzi: 回, pinyin: huí, meaning: 'về' }
+- { hanzi: 进, pinyin: jìn, meaning: 'vào' }
+- { hanzi: 出, pinyin: chū, meaning: 'ra' }
+- { hanzi: 做, pinyin: zuò, meaning: 'làm' }
+- { hanzi: 看, pinyin: kàn, meaning: 'nhìn, xem' }
+- { hanzi: 听, pinyin: tīng, meaning: 'nghe' }
+- { hanzi: 说, pinyin: shuō, meaning: 'nói' }
+- { hanzi: 问, pinyin: wèn, meaning: 'hỏi' }
+- { hanzi: 叫, pinyin: jiào, meaning: 'gọi; tên là' }
+- { hanzi: 写, pinyin: xiě, meaning: 'viết' }
+- { hanzi: 找, pinyin: zhǎo, meaning: 'tìm' }
+- { hanzi: 等, pinyin: děng, meaning: 'đợi' }
+- { hanzi: 拿, pinyin: ná, meaning: 'cầm, lấy' }
+- { hanzi: 放, pinyin: fàng, meaning: 'đặt, để' }
+- { hanzi: 用, pinyin: yòng, meaning: 'dùng' }
+- { hanzi: 换, pinyin: huàn, meaning: 'đổi, thay' }
+- { hanzi: 开, pinyin: kāi, meaning: 'mở, bật' }
+- { hanzi: 关, pinyin: guān, meaning: 'đóng, tắt' }
+- { hanzi: 帮, pinyin: bāng, meaning: 'giúp' }
+- { hanzi: 送, pinyin: sòng, meaning: 'đưa, chuyển đến' }
+- { hanzi: 还, sense: return, pinyin: huán, meaning: 'trả lại' }
+- { hanzi: 知道, pinyin: zhī dào, meaning: 'biết' }
+- { hanzi: 告诉, pinyin: gào su, meaning: 'nói cho biết' }
+
+# Adjectives and short answers
+- { hanzi: 好, pinyin: hǎo, meaning: 'tốt, được; xong (sau động từ)' }
+- { hanzi: 好的, pinyin: hǎo de, meaning: 'vâng, được ạ' }
+- { hanzi: 行, pinyin: xíng, meaning: 'được' }
+- { hanzi: 不行, pinyin: bù xíng, meaning: 'không được' }
+- { hanzi: 对, pinyin: duì, meaning: 'đúng, vâng' }
+- { hanzi: 错, pinyin: cuò, meaning: 'sai, nhầm' }
+- { hanzi: 大, pinyin: dà, meaning: 'to, lớn' }
+- { hanzi: 小, pinyin: xiǎo, meaning: 'nhỏ' }
+- { hanzi: 多, pinyin: duō, meaning: 'nhiều; thừa' }
+- { hanzi: 少, pinyin: shǎo, meaning: 'ít; thiếu' }
+- { hanzi: 快, pinyin: kuài, meaning: 'nhanh; sắp' }
+- { hanzi: 慢, pinyin: màn, meaning: 'chậm' }
+- { hanzi: 高, pinyin: gāo, meaning: 'cao' }
+- { hanzi: 低, pinyin: dī, meaning: 'thấp' }
+- { hanzi: 长, pinyin: cháng, meaning: 'dài' }
+- { hanzi: 新, pinyin: xīn, meaning: 'mới' }
+- { hanzi: 坏, pinyin: huài, meaning: 'hỏng' }
+- { hanzi: 一样, pinyin: yī yàng, meaning: 'giống nhau' }
+- { hanzi: 谢谢, pinyin: xiè xie, meaning: 'cảm ơn' }
+
+# Measure words
+- { hanzi: 个, pinyin: gè, meaning: 'cái, chiếc (lượng từ chung)' }
+- { hanzi: 件, pinyin: jiàn, meaning: 'cái, chiếc (hàng, áo, việc)' }
+- { hanzi: 只, sense: measure, pinyin: zhī, meaning: 'chiếc, con' }
+- { hanzi: 台, pinyin: tái, meaning: 'cái, chiếc (máy)' }
+- { hanzi: 张, pinyin: zhāng, meaning: 'tờ, tấm' }
+- { hanzi: 条, pinyin: tiáo, meaning: 'cái, sợi, vết (vật dài)' }
+- { hanzi: 块, pinyin: kuài, meaning: 'miếng, tấm' }
+- { hanzi: 片, pinyin: piàn, meaning: 'miếng, tấm (mỏng)' }
+- { hanzi: 箱, pinyin: xiāng, meaning: 'thùng' }
+- { hanzi: 批, pinyin: pī, meaning: 'lô, đợt' }
+- { hanzi: 种, pinyin: zhǒng, meaning: 'loại' }
+- { hanzi: 次, pinyin: cì, meaning: 'lần' }
+- { hanzi: 遍, pinyin: biàn, meaning: 'lượt, lần (từ đầu đến cuối)' }
+- { hanzi: 号, pinyin: hào, meaning: 'số; ngày (trong tháng)' }
+
+# Time
+- { hanzi: 今天, pinyin: jīn tiān, meaning: 'hôm nay' }
+- { hanzi: 明天, pinyin: míng tiān, meaning: 'ngày mai' }
+- { hanzi: 昨天, pinyin: zuó tiān, meaning: 'hôm qua' }
+- { hanzi: 现在, pinyin: xiàn zài, meaning: 'bây giờ' }
+- { hanzi: 刚才, pinyin: gāng cái, meaning: 'vừa nãy' }
+- { hanzi: 以前, pinyin: yǐ qián, meaning: 'trước đây; trước khi' }
+- { hanzi: 以后, pinyin: yǐ hòu, meaning: 'sau này; sau khi' }
+- { hanzi: 早上, pinyin: zǎo shang, meaning: 'buổi sáng, sáng sớm' }
+- { hanzi: 上午, pinyin: shàng wǔ, meaning: 'buổi sáng' }
+- { hanzi: 下午, pinyin: xià wǔ, meaning: 'buổi chiều' }
+- { hanzi: 晚上, pinyin: wǎn shang, meaning: 'buổi tối' }
+- { hanzi: 时候, pinyin: shí hou, meaning: 'lúc, khi' }
+- { hanzi: 点, pinyin: diǎn, meaning: 'giờ' }
+- { hanzi: 分, pinyin: fēn, meaning: 'phút' }
+- { hanzi: 分钟, pinyin: fēn zhōng, meaning: 'phút (khoảng thời gian)' }
+- { hanzi: 小时, pinyin: xiǎo shí, meaning: 'tiếng đồng hồ' }
+- { hanzi: 天, pinyin: tiān, meaning: 'ngày' }
+- { hanzi: 月, pinyin: yuè, meaning: 'tháng' }
+- { hanzi: 年, pinyin: nián, meaning: 'năm' }
+
+# Numbers
+- { hanzi: 零, pinyin: líng, meaning: 'không (0); linh, lẻ' }
+- { hanzi: 一, pinyin: yī, meaning: 'một' }
+- { hanzi: 一, sense: digit, pinyin: yī, meaning: 'một (số thứ tự, chữ số)', fixedTone: true }
+- { hanzi: 幺, pinyin: yāo, meaning: 'một (khi đọc từng chữ số)' }
+- { hanzi: 二, pinyin: èr, meaning: 'hai' }
+- { hanzi: 两, pinyin: liǎng, meaning: 'hai (trước lượng từ)' }
+- { hanzi: 三, pinyin: sān, meaning: 'ba' }
+- { hanzi: 四, pinyin: sì, meaning: 'bốn' }
+- { hanzi: 五, pinyin: wǔ, meaning: 'năm (5)' }
+- { hanzi: 六, pinyin: liù, meaning: 'sáu' }
+- { hanzi: 七, pinyin: qī, meaning: 'bảy' }
+- { hanzi: 八, pinyin: bā, meaning: 'tám' }
+- { hanzi: 九, pinyin: jiǔ, meaning: 'chín' }
+- { hanzi: 十, pinyin: shí, meaning: 'mười' }
+- { hanzi: 十一, pinyin: shí yī, meaning: 'mười một', fixedTone: true }
+- { hanzi: 十二, pinyin: shí èr, meaning: 'mười hai' }
+- { hanzi: 十三, pinyin: shí sān, meaning: 'mười ba' }
+- { hanzi: 十四, pinyin: shí sì, meaning: 'mười bốn' }
+- { hanzi: 十五, pinyin: shí wǔ, meaning: 'mười lăm' }
+- { hanzi: 十六, pinyin: shí liù, meaning: 'mười sáu' }
+- { hanzi: 十七, pinyin: shí qī, meaning: 'mười bảy' }
+- { hanzi: 十八, pinyin: shí bā, meaning: 'mười tám' }
+- { hanzi: 十九, pinyin: shí jiǔ, meaning: 'mười chín' }
+- { hanzi: 二十, pinyin: èr shí, meaning: 'hai mươi' }
+- { hanzi: 三十, pinyin: sān shí, meaning: 'ba mươi' }
+- { hanzi: 四十, pinyin: sì shí, meaning: 'bốn mươi' }
+- { hanzi: 五十, pinyin: wǔ shí, meaning: 'năm mươi' }
+- { hanzi: 六十, pinyin: liù shí, meaning: 'sáu mươi' }
+- { hanzi: 七十, pinyin: qī shí, meaning: 'bảy mươi' }
+- { hanzi: 八十, pinyin: bā shí, meaning: 'tám mươi' }
+- { hanzi: 九十, pinyin: jiǔ shí, meaning: 'chín mươi' }
+- { hanzi: 一百, pinyin: yī bǎi, meaning: 'một trăm' }
+- { hanzi: 二百, pinyin: èr bǎi, meaning: 'hai trăm' }
+- { hanzi: 两百, pinyin: liǎng bǎi, meaning: 'hai trăm' }
+- { hanzi: 三百, pinyin: sān bǎi, meaning: 'ba trăm' }
+- { hanzi: 四百, pinyin: sì bǎi, meaning: 'bốn trăm' }
+- { hanzi: 五百, pinyin: wǔ bǎi, meaning: 'năm trăm' }
+- { hanzi: 六百, pinyin: liù bǎi, meaning: 'sáu trăm' }
+- { hanzi: 七百, pinyin: qī bǎi, meaning: 'bảy trăm' }
+- { hanzi: 八百, pinyin: bā bǎi, meaning: 'tám trăm' }
+- { hanzi: 九百, pinyin: jiǔ bǎi, meaning: 'chín trăm' }
+- { hanzi: 一千, pinyin: yī qiān, meaning: 'một nghìn' }
+- { hanzi: 两千, pinyin: liǎng qiān, meaning: 'hai nghìn' }
+- { hanzi: 三千, pinyin: sān qiān, meaning: 'ba nghìn' }
+- { hanzi: 四千, pinyin: sì qiān, meaning: 'bốn nghìn' }
+- { hanzi: 五千, pinyin: wǔ qiān, meaning: 'năm nghìn' }
+- { hanzi: 六千, pinyin: liù qiān, meaning: 'sáu nghìn' }
+- { hanzi: 七千, pinyin: qī qiān, meaning: 'bảy nghìn' }
+- { hanzi: 八千, pinyin: bā qiān, meaning: 'tám nghìn' }
+- { hanzi: 九千, pinyin: jiǔ qiān, meaning: 'chín nghìn' }
+- { hanzi: 一万, pinyin: yī wàn, meaning: 'mười nghìn (một vạn)' }
+- { hanzi: 两万, pinyin: liǎng wàn, meaning: 'hai mươi nghìn (hai vạn)' }
+- { hanzi: 半, pinyin: bàn, meaning: 'nửa, rưỡi' }
+- { hanzi: 第, pinyin: dì, meaning: 'thứ (số thứ tự)' }
+- { hanzi: 百分之, pinyin: bǎi fēn zhī, meaning: 'phần trăm (đứng trước con số)' }
+- { hanzi: 点, sense: decimal, pinyin: diǎn, meaning: 'phẩy (số thập phân)' }
+- { hanzi: 点, sense: bit, pinyin: diǎn, meaning: 'một chút' }
+
+# People, titles and names
+- { hanzi: 人, pinyin: rén, meaning: 'người' }
+- { hanzi: 问题, pinyin: wèn tí, meaning: 'vấn đề; câu hỏi' }
+- { hanzi: 组长, pinyin: zǔ zhǎng, meaning: 'tổ trưởng' }
+- { hanzi: 线长, pinyin: xiàn zhǎng, meaning: 'chuyền trưởng', pinyinIntended: true }
+- { hanzi: 班长, pinyin: bān zhǎng, meaning: 'trưởng ca' }
+- { hanzi: 主管, pinyin: zhǔ guǎn, meaning: 'chủ quản, quản lý bộ phận' }
+- { hanzi: 经理, pinyin: jīng lǐ, meaning: 'giám đốc, trưởng phòng' }
+- { hanzi: 师傅, pinyin: shī fu, meaning: 'thợ cả, người kèm việc' }
+- { hanzi: 阿兰, pinyin: ā lán, meaning: 'Lan (tên gọi thân mật)', properNoun: true }
+- { hanzi: 阿明, pinyin: ā míng, meaning: 'Minh (tên gọi thân mật)', properNoun: true }
+- { hanzi: 老王, pinyin: lǎo wáng, meaning: 'anh Vương (người lớn tuổi hơn)', properNoun: true }
+- { hanzi: 小李, pinyin: xiǎo lǐ, meaning: 'Tiểu Lý (người trẻ họ Lý)', properNoun: true }

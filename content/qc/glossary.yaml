@@ -1,0 +1,76 @@
+- {hanzi: 开始, pinyin: kāi shǐ, meaning: bắt đầu}
+- {hanzi: 签字, pinyin: qiān zì, meaning: ký tên}
+- {hanzi: 红, pinyin: hóng, meaning: đỏ}
+- {hanzi: 左边, pinyin: zuǒ bian, meaning: bên trái}
+- {hanzi: 戴, pinyin: dài, meaning: 'đeo, đội'}
+- {hanzi: 手套, pinyin: shǒu tào, meaning: găng tay}
+- {hanzi: 留, pinyin: liú, meaning: 'để lại, giữ lại'}
+- {hanzi: 包装, pinyin: bāo zhuāng, meaning: bao bì; đóng gói}
+- {hanzi: 角, pinyin: jiǎo, meaning: góc}
+- {hanzi: 修, pinyin: xiū, meaning: 'sửa, gọt sửa'}
+- {hanzi: 中间, pinyin: zhōng jiān, meaning: ở giữa}
+- {hanzi: 边上, pinyin: biān shàng, meaning: 'ở mép, ở cạnh'}
+- {hanzi: 一, sense: once, pinyin: yī, meaning: 'hễ, cứ (…là…)'}
+- {hanzi: 里面, pinyin: lǐ miàn, meaning: bên trong}
+- {hanzi: 装, pinyin: zhuāng, meaning: 'lắp; đóng, xếp vào'}
+- {hanzi: 孔, pinyin: kǒng, meaning: lỗ}
+- {hanzi: 盖子, pinyin: gài zi, meaning: cái nắp}
+- {hanzi: 测, pinyin: cè, meaning: 'đo, thử'}
+- {hanzi: 漏电, pinyin: lòu diàn, meaning: rò điện}
+- {hanzi: 一半, pinyin: yī bàn, meaning: một nửa}
+- {hanzi: 解决, pinyin: jiě jué, meaning: giải quyết}
+- {hanzi: 毫米, pinyin: háo mǐ, meaning: mi-li-mét}
+- {hanzi: 内, pinyin: nèi, meaning: 'trong, trong vòng'}
+- {hanzi: 仪器, pinyin: yí qì, meaning: 'máy đo, thiết bị đo'}
+- {hanzi: 乱, pinyin: luàn, meaning: 'lung tung, lộn xộn'}
+- {hanzi: 跳, pinyin: tiào, meaning: nhảy}
+- {hanzi: 机, pinyin: jī, meaning: máy}
+- {hanzi: 重新, pinyin: chóng xīn, meaning: lại từ đầu}
+- {hanzi: 旁边, pinyin: páng biān, meaning: bên cạnh}
+- {hanzi: 名字, pinyin: míng zi, meaning: tên}
+- {hanzi: 下班, pinyin: xià bān, meaning: tan ca}
+- {hanzi: 线, pinyin: xiàn, meaning: chuyền}
+- {hanzi: 白班, pinyin: bái bān, meaning: ca ngày}
+- {hanzi: 清楚, pinyin: qīng chu, meaning: rõ ràng}
+- {hanzi: 发, pinyin: fā, meaning: gửi}
+- {hanzi: 加, pinyin: jiā, meaning: thêm}
+- {hanzi: 仓库, pinyin: cāng kù, meaning: kho}
+- {hanzi: 材料, pinyin: cái liào, meaning: vật liệu}
+- {hanzi: 压力, pinyin: yā lì, meaning: 'áp lực, áp suất'}
+- {hanzi: 反, pinyin: fǎn, meaning: ngược}
+- {hanzi: 治具, pinyin: zhì jù, meaning: 'đồ gá, jig'}
+- {hanzi: 周五, pinyin: zhōu wǔ, meaning: thứ Sáu}
+- {hanzi: 之前, pinyin: zhī qián, meaning: trước (một mốc thời gian)}
+- {hanzi: 夜班, pinyin: yè bān, meaning: ca đêm}
+- {hanzi: 接着, pinyin: jiē zhe, meaning: tiếp tục}
+- {hanzi: 入库, pinyin: rù kù, meaning: nhập kho}
+- {hanzi: 数量, pinyin: shù liàng, meaning: số lượng}
+- {hanzi: 补, pinyin: bǔ, meaning: 'bù, bổ sung'}
+- {hanzi: 退, pinyin: tuì, meaning: trả lại}
+- {hanzi: 印, pinyin: yìn, meaning: in}
+- {hanzi: 带, pinyin: dài, meaning: dẫn; mang theo}
+- {hanzi: 卡尺, pinyin: kǎ chǐ, meaning: thước kẹp}
+- {hanzi: 负责, pinyin: fù zé, meaning: phụ trách}
+- {hanzi: 必须, pinyin: bì xū, meaning: bắt buộc phải}
+- {hanzi: 缩水, pinyin: suō shuǐ, meaning: co ngót (nhựa bị lõm khi nguội)}
+- {hanzi: 楼, pinyin: lóu, meaning: tầng}
+- {hanzi: 请假, pinyin: qǐng jià, meaning: xin nghỉ}
+- {hanzi: 看病, pinyin: kàn bìng, meaning: đi khám bệnh}
+- {hanzi: 替, pinyin: tì, meaning: 'thay, làm thay'}
+- {hanzi: 搞, pinyin: gǎo, meaning: làm (khẩu ngữ)}
+- {hanzi: 份, pinyin: fèn, meaning: 'bản, bộ (giấy tờ)'}
+- {hanzi: 寄, pinyin: jì, meaning: 'gửi (thư, email)'}
+- {hanzi: 够, pinyin: gòu, meaning: đủ}
+- {hanzi: 别的, pinyin: bié de, meaning: 'khác, cái khác'}
+- {hanzi: 后天, pinyin: hòu tiān, meaning: ngày kia}
+- {hanzi: 不, sense: potential, pinyin: bu, meaning: 'không… được (giữa động từ và kết quả)', pinyinIntended: true}
+- {hanzi: 上, sense: result, pinyin: shàng, meaning: 'vào, được (sau động từ)'}
+- {hanzi: 的, sense: emphasis, pinyin: de, meaning: 'nhấn mạnh việc xảy ra lúc nào, do đâu'}
+- {hanzi: 了, sense: emphasis, pinyin: le, meaning: 'đấy, quá (nhấn mạnh ở cuối câu)'}
+- {hanzi: 叫, sense: tell, pinyin: jiào, meaning: bảo (ai làm gì)}
+- {hanzi: 以内, pinyin: yǐ nèi, meaning: 'trở xuống, không quá'}
+- {hanzi: 防止, pinyin: fáng zhǐ, meaning: 'ngăn, không để xảy ra'}
+- {hanzi: 次数, pinyin: cì shù, meaning: số lần}
+- {hanzi: 懂, pinyin: dǒng, meaning: hiểu}
+- {hanzi: 签名, pinyin: qiān míng, meaning: ký tên}
+- {hanzi: 不良品, pinyin: bù liáng pǐn, meaning: hàng lỗi}
