@@ -1,0 +1,13 @@
+import { METHOD_ICONS } from '@/src/components/account/methodIcons';
+import { IconTile } from '@/src/components/ui/IconTile';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { getSignInMethod } from '@/src/domain/account';
+
+type Props = { identifier: string; description: string };
+
+export function IdentifierRow({ identifier, description }: Props) {
+  const icon = METHOD_ICONS[getSignInMethod(identifier)];
+  return (
+    <ListRow title={identifier} description={description} leading={<IconTile icon={icon} />} />
+  );
+}

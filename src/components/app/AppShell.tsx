@@ -1,0 +1,26 @@
+import { StorageNotices } from '@/src/components/app/StorageNotices';
+import { useAppLifecycle } from '@/src/components/app/useAppLifecycle';
+import { useRootBackground } from '@/src/components/app/useRootBackground';
+import { ToastProvider } from '@/src/components/ui/ToastProvider';
+import { TouchBlocker } from '@/src/components/ui/TouchBlocker';
+import { useAppSelector } from '@/src/hooks/useStore';
+import { AppNavigation } from '@/src/navigation/AppNavigation';
+import { selectSettings } from '@/src/store/selectors';
+import { TrackContext } from '@/src/theme/useColors';
+
+export function AppShell() {
+  const activeTrackId = useAppSelector((state) => selectSettings(state).activeTrackId);
+  useAppLifecycle();
+  useRootBackground();
+
+  return (
+    <TrackContext value={activeTrackId}>
+      <ToastProvider>
+        <TouchBlocker>
+          <AppNavigation />
+          <StorageNotices />
+        </TouchBlocker>
+      </ToastProvider>
+    </TrackContext>
+  );
+}

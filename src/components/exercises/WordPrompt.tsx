@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HanziText } from '@/src/components/chinese/HanziText';
+import { PlayButton } from '@/src/components/chinese/PlayButton';
+import { Card } from '@/src/components/ui/Card';
+import type { Expression } from '@/src/domain/course';
+import { useHanziScript } from '@/src/hooks/useHanziScript';
+import { useIsCompact } from '@/src/hooks/useIsCompact';
+import { spacing } from '@/src/theme/tokens';
+
+type Props = { word: Expression; onAudioUnavailable: () => void; children: ReactNode };
+
+export function WordPrompt({ word, onAudioUnavailable, children }: Props) {
+  const { getHanzi } = useHanziScript();
+  const hanziSize = useIsCompact() ? 34 : 46;
+  return (
+    <Card style={styles.card}>
+      <PlayButton
+        audioFile={word.audioFile}
+        variant="primary"
+        size={60}
+        isAutoPlayed
+        onUnavailable={onAudioUnavailable}
+      />
+      <View style={styles.texts}>
+        <HanziText size={hanziSize}>{getHanzi(word)}</HanziText>
+        {children}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginBottom: spacing.xs },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+import { attempt } from 'es-toolkit';
+import type { AudioPlayer, AudioSource } from 'expo-audio';
+
+export function loadClip(player: AudioPlayer, source: AudioSource, rate: number): void {
+  player.replace(source);
+  player.setPlaybackRate(rate, 'high');
+  // An interruption halves the volume, and expo-audio does not always restore it.
+  player.volume = 1;
+}
+
+/** Returns false if iOS does not activate the audio session, as during a phone call. */
+export function startPlayer(player: AudioPlayer): boolean {
+  const [error] = attempt(() => player.play());
+  return error === null;
+}

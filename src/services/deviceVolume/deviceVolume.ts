@@ -1,0 +1,4 @@
+export interface DeviceVolume {
+  /** Whether the media volume is 0. */
+  isMuted(): Promise<boolean>;
+}

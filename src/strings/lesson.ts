@@ -1,0 +1,16 @@
+export const lessonStrings = {
+  start: 'Vào học',
+  resume: 'Học tiếp',
+  startFirstLesson: 'Học một bài',
+  wordCounter: (position: number, count: number) => `Từ mới ${position} / ${count}`,
+  tip: 'Mẹo nghe hiểu',
+  dialogue: 'Hội thoại',
+  dialogueHint: 'Chạm vào từng từ để nghe và xem nghĩa',
+  nextLine: 'Câu tiếp',
+  startExercises: 'Làm bài tập',
+  previousStep: 'Xem lại bước trước',
+  leaveTitle: 'Tạm dừng bài học?',
+  leaveMessage: 'Chỗ đang học đã được lưu. Lần sau bạn học tiếp từ đây.',
+  summaryTitle: 'Xong bài rồi!',
+  wordsInDeck: (count: number) => `${count} từ đã vào bộ thẻ ôn`,
+};
