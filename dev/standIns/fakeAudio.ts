@@ -4,6 +4,7 @@ type FakeAudio = Audio & {
   playedClips: { audioFile: string; rate: number }[];
   /** A clip plays until `finishClip`, `stop` or the next `play`. */
   playingFile: string | undefined;
+  preloadedFile: string | undefined;
   /** Clips that are not in the bundle. */
   missingFiles: Set<string>;
   /** Clips that are in the bundle but fail to load. */
@@ -22,11 +23,16 @@ export function createFakeAudio(): FakeAudio {
   const audio: FakeAudio = {
     playedClips: [],
     playingFile: undefined,
+    preloadedFile: undefined,
     missingFiles: new Set(),
     corruptFiles: new Set(),
     hasClip: (audioFile) => !audio.missingFiles.has(audioFile),
     stop: () => endPlayback('interrupted'),
     finishClip: () => endPlayback('finished'),
+    preload(audioFile) {
+      endPlayback('interrupted');
+      audio.preloadedFile = audioFile;
+    },
     async play(source, rate, onStart) {
       const audioFile = typeof source === 'string' ? source : source.uri;
       endPlayback('interrupted');

@@ -12,7 +12,8 @@ export const SLOW_SPEED = 0.75;
 
 /**
  * Plays clips at the learner's speed. A clip that the calling component started stops when that
- * component unmounts or its screen loses focus.
+ * component unmounts or its screen loses focus. A control calls `preloadClip` on press-in, so that
+ * its clip loads while the finger is down.
  *
  * @param onUnavailable Replaces the toast for a clip that cannot be played.
  */
@@ -47,5 +48,5 @@ export function useClipPlayer(onUnavailable?: () => void) {
     return result;
   }
 
-  return { playClip, isPlaying };
+  return { playClip, preloadClip: audio.preload, isPlaying };
 }

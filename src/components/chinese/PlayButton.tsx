@@ -37,7 +37,7 @@ export function PlayButton({
   onUnavailable,
 }: Props) {
   const colors = useColors();
-  const { playClip, isPlaying } = useClipPlayer(onUnavailable);
+  const { playClip, preloadClip, isPlaying } = useClipPlayer(onUnavailable);
   const startAutoPlay = useEffectEvent((file: string) => void playClip(file));
   const hasHalo = isPlaying && variant === 'primary';
 
@@ -57,6 +57,7 @@ export function PlayButton({
         label={label}
         size={size}
         {...VARIANT_COLORS[variant][isPlaying ? 'playing' : 'idle']}
+        onPressIn={() => preloadClip(audioFile)}
         onPress={() => void playClip(audioFile, variant === 'slow' ? SLOW_SPEED : undefined)}
       />
     </View>

@@ -14,12 +14,13 @@ type Props = { term: NonNullable<Word['taiwan']> };
 
 export function TaiwanTermChip({ term }: Props) {
   const colors = useColors();
-  const { playClip } = useClipPlayer();
+  const { playClip, preloadClip } = useClipPlayer();
 
   return (
     <PressableScale
       accessibilityHint={chineseStrings.play}
       hitSlop={spacing.sm}
+      onPressIn={() => preloadClip(term.audioFile)}
       onPress={() => void playClip(term.audioFile)}
       style={[styles.chip, { backgroundColor: colors.primaryContainer }]}
     >

@@ -19,7 +19,7 @@ type Props = { sentence: Sentence; highlightedHanzi?: string };
 export function TappableSentence({ sentence, highlightedHanzi }: Props) {
   const colors = useColors();
   const { getHanzi } = useHanziScript();
-  const { playClip } = useClipPlayer();
+  const { playClip, preloadClip } = useClipPlayer();
   const [selectedIndex, setSelectedIndex] = useState(-1);
   const selectedToken = sentence.tokens[selectedIndex];
 
@@ -35,6 +35,7 @@ export function TappableSentence({ sentence, highlightedHanzi }: Props) {
               accessibilityHint={chineseStrings.tokenHint}
               hitSlop={spacing.sm}
               style={styles.token}
+              onPressIn={() => preloadClip(token.audioFile)}
               onPress={() => {
                 void playClip(token.audioFile);
                 setSelectedIndex(index);

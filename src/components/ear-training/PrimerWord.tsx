@@ -21,12 +21,13 @@ type Props = { word: Expression; hint?: string; children?: ReactNode };
 export function PrimerWord({ word, hint, children }: Props) {
   const colors = useColors();
   const { getHanzi } = useHanziScript();
-  const { playClip, isPlaying } = useClipPlayer();
+  const { playClip, preloadClip, isPlaying } = useClipPlayer();
 
   return (
     <PressableScale
       aria-label={earTrainingStrings.wordLabel(word.pinyin, word.meaningVi)}
       accessibilityHint={hint}
+      onPressIn={() => preloadClip(word.audioFile)}
       onPress={() => void playClip(word.audioFile)}
       style={[
         styles.card,

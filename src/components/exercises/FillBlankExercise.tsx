@@ -16,7 +16,7 @@ import { useColors } from '@/src/theme/useColors';
 export function FillBlankExercise(props: ExerciseViewProps<'fillBlank'>) {
   const { exercise, response, isAnswered, onResponseChange } = props;
   const colors = useColors();
-  const { playClip } = useClipPlayer();
+  const { playClip, preloadClip } = useClipPlayer();
   const selectedOption = exercise.optionExpressions.find(({ hanzi }) => hanzi === response[0]);
 
   const blank = selectedOption ? (
@@ -57,6 +57,7 @@ export function FillBlankExercise(props: ExerciseViewProps<'fillBlank'>) {
             status={getOptionStatus(option.hanzi, props)}
             disabled={isAnswered}
             style={styles.option}
+            onPressIn={() => preloadClip(option.audioFile)}
             onPress={() => {
               void playClip(option.audioFile);
               onResponseChange([option.hanzi]);

@@ -29,7 +29,7 @@ function getOptionProps(status: OptionStatus) {
 
 export function MatchExercise({ exercise, isAnswered, onSubmit }: ExerciseViewProps<'match'>) {
   const { haptics } = useServices();
-  const { playClip } = useClipPlayer();
+  const { playClip, preloadClip } = useClipPlayer();
   const [selection, setSelection] = useState<Partial<Pair>>();
   const [triedPairs, setTriedPairs] = useState<Pair[]>([]);
 
@@ -71,6 +71,7 @@ export function MatchExercise({ exercise, isAnswered, onSubmit }: ExerciseViewPr
               <WordTile
                 {...getOptionProps(getStatus('word', word))}
                 expression={word}
+                onPressIn={() => preloadClip(word.audioFile)}
                 onPress={() => {
                   void playClip(word.audioFile);
                   selectOption({ word });

@@ -21,7 +21,7 @@ import { SCREEN_MARGIN, spacing } from '@/src/theme/tokens';
 export function PhraseDisplayScreen({ navigation, route }: ScreenProps<'PhraseDisplay'>) {
   const { phrase, isEmergency } = route.params;
   const { wakeLock } = useServices();
-  const { playClip, isPlaying } = useClipPlayer();
+  const { playClip, preloadClip, isPlaying } = useClipPlayer();
   const isCompact = useIsCompact();
   const color = isEmergency ? 'onFill' : 'text';
   const mutedColor = isEmergency ? 'onFill' : 'textMuted';
@@ -69,6 +69,7 @@ export function PhraseDisplayScreen({ navigation, route }: ScreenProps<'PhraseDi
           variant={isEmergency ? 'inverseError' : 'primary'}
           icon={isPlaying ? 'waveform' : 'volume-high'}
           label={phraseStrings.playAloud}
+          onPressIn={() => preloadClip(phrase.audioFile)}
           onPress={() => void playClip(phrase.audioFile)}
         />
       </ScreenFooter>

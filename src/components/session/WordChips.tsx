@@ -17,7 +17,7 @@ type Props = { title: string; words: Word[] };
 export function WordChips({ title, words }: Props) {
   const colors = useColors();
   const { getHanzi } = useHanziScript();
-  const { playClip } = useClipPlayer();
+  const { playClip, preloadClip } = useClipPlayer();
 
   return (
     <Card style={styles.card}>
@@ -28,6 +28,7 @@ export function WordChips({ title, words }: Props) {
             key={word.id}
             aria-label={`${getHanzi(word)}, ${word.meaningVi}`}
             accessibilityHint={chineseStrings.play}
+            onPressIn={() => preloadClip(word.audioFile)}
             onPress={() => void playClip(word.audioFile)}
             style={[styles.chip, { backgroundColor: colors.primaryContainer }]}
           >

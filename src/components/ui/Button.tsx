@@ -13,6 +13,7 @@ export type ButtonVariant =
 type Props = {
   label: string;
   onPress: () => void;
+  onPressIn?: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
   isDisabled?: boolean;
@@ -39,6 +40,7 @@ function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonCol
 export function Button({
   label,
   onPress,
+  onPressIn,
   variant = 'primary',
   icon,
   isDisabled = false,
@@ -53,6 +55,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
+      onPressIn={onPressIn}
       style={[
         styles.button,
         background && { backgroundColor: colors[background], minHeight: BUTTON_HEIGHT },

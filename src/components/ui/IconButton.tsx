@@ -8,6 +8,7 @@ type Props = {
   icon: IconName;
   label: string;
   onPress: () => void;
+  onPressIn?: () => void;
   size?: number;
   color?: ColorName;
   background?: ColorName;
@@ -18,13 +19,19 @@ export function IconButton({
   icon,
   label,
   onPress,
+  onPressIn,
   size = MIN_TOUCH_SIZE,
   color = 'text',
   background = 'transparent',
   isDisabled = false,
 }: Props) {
   return (
-    <PressableScale aria-label={label} disabled={isDisabled} onPress={() => onPress()}>
+    <PressableScale
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      onPressIn={onPressIn}
+    >
       <IconTile
         icon={icon}
         size={size}

@@ -4,7 +4,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { durationMs } from '@/src/theme/tokens';
 
-type Props = Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> & {
+type Props = Omit<PressableProps, 'style' | 'children' | 'onPressOut'> & {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -12,7 +12,7 @@ type Props = Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressO
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** The base of every control: a button that shrinks and dims while it is pressed. */
-export function PressableScale({ style, ...pressableProps }: Props) {
+export function PressableScale({ style, onPressIn, ...pressableProps }: Props) {
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
 
@@ -20,7 +20,10 @@ export function PressableScale({ style, ...pressableProps }: Props) {
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      onPressIn={() => setIsPressed(true)}
+      onPressIn={(event) => {
+        setIsPressed(true);
+        onPressIn?.(event);
+      }}
       onPressOut={() => setIsPressed(false)}
       style={[
         style,

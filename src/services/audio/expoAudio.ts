@@ -3,7 +3,7 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import type { Audio, PlaybackResult } from '@/src/services/audio/audio';
 import { CLIP_AUDIO_MODE } from '@/src/services/audio/audioModes';
 import { findClipAsset } from '@/src/services/audio/clipAssets';
-import { loadClip, startPlayer } from '@/src/services/audio/playerCommands';
+import { configurePlayer, startPlayer } from '@/src/services/audio/playerCommands';
 
 type Playback = { resolve: (result: PlaybackResult) => void; onStart?: () => void };
 
@@ -13,6 +13,7 @@ export function createExpoAudio(): Audio {
   // stop a recording that has just started, or a next clip that is still loading.
   const player = createAudioPlayer(null, { keepAudioSessionActive: true });
   let playback: Playback | undefined;
+  let preloadedFile: string | undefined;
 
   function endPlayback(result: PlaybackResult) {
     playback?.resolve(result);
@@ -25,6 +26,11 @@ export function createExpoAudio(): Audio {
     playback.onStart = undefined;
   }
 
+  function reportError() {
+    preloadedFile = undefined;
+    endPlayback('unavailable');
+  }
+
   function stopPlayback() {
     player.pause();
     endPlayback('interrupted');
@@ -32,7 +38,7 @@ export function createExpoAudio(): Audio {
 
   void setAudioModeAsync(CLIP_AUDIO_MODE);
   player.addListener('playbackStatusUpdate', (status) => {
-    if (status.error) endPlayback('unavailable');
+    if (status.error) reportError();
     else if (status.didJustFinish) endPlayback('finished');
     else if (status.isLoaded && status.duration > 0) reportStart();
   });
@@ -40,6 +46,13 @@ export function createExpoAudio(): Audio {
   return {
     hasClip: (audioFile) => findClipAsset(audioFile) !== undefined,
     stop: stopPlayback,
+    preload(audioFile) {
+      const asset = findClipAsset(audioFile);
+      if (asset === undefined) return;
+      stopPlayback();
+      player.replace(asset);
+      preloadedFile = audioFile;
+    },
     async play(source, rate, onStart) {
       const asset = typeof source === 'string' ? findClipAsset(source) : source;
       if (asset === undefined) {
@@ -47,7 +60,9 @@ export function createExpoAudio(): Audio {
         return 'unavailable';
       }
       endPlayback('interrupted');
-      loadClip(player, asset, rate);
+      if (source !== preloadedFile) player.replace(asset);
+      preloadedFile = undefined;
+      configurePlayer(player, rate);
       if (!startPlayer(player)) return 'unavailable';
       return new Promise((resolve) => {
         playback = { resolve, onStart };

@@ -1,8 +1,8 @@
 import { attempt } from 'es-toolkit';
-import type { AudioPlayer, AudioSource } from 'expo-audio';
+import type { AudioPlayer } from 'expo-audio';
 
-export function loadClip(player: AudioPlayer, source: AudioSource, rate: number): void {
-  player.replace(source);
+/** Call it after each `replace`, which resets the rate. */
+export function configurePlayer(player: AudioPlayer, rate: number): void {
   player.setPlaybackRate(rate, 'high');
   // An interruption halves the volume, and expo-audio does not always restore it.
   player.volume = 1;

@@ -2,7 +2,7 @@ import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-aud
 
 import { BACKGROUND_AUDIO_MODE, CLIP_AUDIO_MODE } from '@/src/services/audio/audioModes';
 import { findClipAsset } from '@/src/services/audio/clipAssets';
-import { loadClip, startPlayer } from '@/src/services/audio/playerCommands';
+import { configurePlayer, startPlayer } from '@/src/services/audio/playerCommands';
 import type {
   BackgroundAudio,
   BackgroundPlayer,
@@ -40,7 +40,8 @@ function openPlayer(listener: BackgroundPlayerListener): BackgroundPlayer {
     play({ audioFile, rate, title, subtitle }) {
       const asset = findClipAsset(audioFile);
       if (asset === undefined) return listener.onClipEnd();
-      loadClip(player, asset, rate);
+      player.replace(asset);
+      configurePlayer(player, rate);
       startPlayback();
       showOnLockScreen(title, subtitle);
     },

@@ -33,6 +33,14 @@ describe('word cards', () => {
     expect(audio.playedClips).toEqual([{ audioFile: firstWord.audioFile, rate: 1 }]);
   });
 
+  test('a clip loads while the finger is still on its button', async () => {
+    const { audio } = await openNextLesson(cnc.createStepSeed('word'));
+
+    fireEvent(screen.getByRole('button', { name: 'Nghe cả câu' }), 'pressIn');
+
+    expect(audio.preloadedFile).toBe(firstWord.example.audioFile);
+  });
+
   test('a missing clip is reported', async () => {
     const { audio } = await openNextLesson(cnc.createStepSeed('word'));
     audio.missingFiles.add(firstWord.audioFile);

@@ -122,3 +122,48 @@ test('the start is reported once, when the clip has loaded', () => {
 
   expect(onStart).toHaveBeenCalledTimes(1);
 });
+
+test('a preloaded clip is not loaded again when it plays', () => {
+  const audio = createExpoAudio();
+  audio.preload('1.mp3');
+
+  void audio.play('1.mp3', 1);
+
+  expect(mockPlayer.replace.mock.calls).toEqual([[1]]);
+});
+
+test('preloading is silent', () => {
+  createExpoAudio().preload('1.mp3');
+
+  expect(mockPlayer.pause).toHaveBeenCalled();
+  expect(mockPlayer.play).not.toHaveBeenCalled();
+});
+
+test('preloading interrupts the current clip', async () => {
+  const audio = createExpoAudio();
+  const playback = audio.play('1.mp3', 1);
+
+  audio.preload('2.mp3');
+
+  expect(await playback).toBe('interrupted');
+});
+
+test('a replay of a preloaded clip loads it from its start', () => {
+  const audio = createExpoAudio();
+  audio.preload('1.mp3');
+  void audio.play('1.mp3', 1);
+
+  void audio.play('1.mp3', 1);
+
+  expect(mockPlayer.replace).toHaveBeenCalledTimes(2);
+});
+
+test('a clip whose preload failed is loaded again when it plays', () => {
+  const audio = createExpoAudio();
+  audio.preload('1.mp3');
+  emitStatus({ error: 'Source error' });
+
+  void audio.play('1.mp3', 1);
+
+  expect(mockPlayer.replace).toHaveBeenCalledTimes(2);
+});
