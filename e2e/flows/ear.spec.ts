@@ -21,7 +21,7 @@ test('a tone confusion from the drill after the primer survives a reload', async
   await clickButton(page, 'Luyện tai');
   await clickButton(page, /^Thanh điệu/, 'tab');
   await clickButton(page, /^Làm quen thanh điệu/);
-  await clickButton(page, 'Luyện: Thanh 1 và thanh 4');
+  await clickButton(page, 'Luyện: Thanh 1 và 4');
   for (const exercise of getEarDrill('tone', 'oneFour', [])) {
     await answerExercise(page, exercise, getTone(exercise.answer) === 1);
     await clickButton(page, /^(Tiếp tục|Đã hiểu)$/);

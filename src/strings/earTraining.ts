@@ -11,8 +11,8 @@ export const earTrainingStrings = {
   practise: (levelTitle: string) => `Luyện: ${levelTitle}`,
   drillTitle: (skill: string, levelTitle: string) => `${skill} · ${levelTitle}`,
   toneLevels: {
-    oneFour: { titleVi: 'Thanh 1 và thanh 4', descriptionVi: 'Người Việt hay lẫn nhất' },
-    twoThree: { titleVi: 'Thanh 2 và thanh 3', descriptionVi: 'Đi lên hay trầm xuống?' },
+    oneFour: { titleVi: 'Thanh 1 và 4', descriptionVi: 'Người Việt hay lẫn nhất' },
+    twoThree: { titleVi: 'Thanh 2 và 3', descriptionVi: 'Đi lên hay trầm xuống?' },
     allTones: { titleVi: 'Cả bốn thanh', descriptionVi: 'Từ có một chữ' },
     oneFourPairs: { titleVi: 'Ghép thanh 1 và 4', descriptionVi: 'Từ có hai chữ' },
     allPairs: { titleVi: 'Ghép cả bốn thanh', descriptionVi: 'Từ có hai chữ' },

@@ -7,7 +7,7 @@ type Props = { identifier: string; description: string };
 
 export function IdentifierRow({ identifier, description }: Props) {
   const icon = METHOD_ICONS[getSignInMethod(identifier)];
-  return (
-    <ListRow title={identifier} description={description} leading={<IconTile icon={icon} />} />
-  );
+  // The zero-width space lets a long email address wrap before its domain, not inside a word.
+  const title = identifier.replace('@', '\u200b@');
+  return <ListRow title={title} description={description} leading={<IconTile icon={icon} />} />;
 }

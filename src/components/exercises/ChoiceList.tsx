@@ -11,16 +11,18 @@ import { ToneContour } from '@/src/components/chinese/ToneContour';
 import { AppText } from '@/src/components/ui/AppText';
 import { Icon } from '@/src/components/ui/Icon';
 import { getTone } from '@/src/domain/pinyin/tone';
-import { spacing } from '@/src/theme/tokens';
+import { useIsCompact } from '@/src/hooks/useIsCompact';
+import { MIN_TOUCH_SIZE, spacing } from '@/src/theme/tokens';
 
 type Props = ExerciseViewProps<'meaning' | 'listening' | 'reading'>;
 
 export function ChoiceList(props: Props) {
   const { exercise, response, isAnswered, onResponseChange } = props;
+  const isCompact = useIsCompact();
   const isPinyin = exercise.type === 'reading';
 
   return (
-    <View role="radiogroup" style={styles.list}>
+    <View role="radiogroup" style={isCompact ? styles.compactList : styles.list}>
       {exercise.options.map((option) => {
         const status = getOptionStatus(option, props);
         const color = OPTION_COLORS[status].text;
@@ -35,7 +37,7 @@ export function ChoiceList(props: Props) {
             status={status}
             disabled={isAnswered}
             onPress={() => onResponseChange([option])}
-            style={styles.option}
+            style={[styles.option, isCompact && styles.compactOption]}
           >
             <AppText
               variant={isPinyin ? 'subheading' : 'bodyStrong'}
@@ -65,11 +67,13 @@ export function ChoiceList(props: Props) {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
+  compactList: { gap: spacing.xs, marginBottom: -spacing.sm },
   option: {
     flexDirection: 'row',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  compactOption: { minHeight: MIN_TOUCH_SIZE },
   text: { flex: 1 },
 });

@@ -14,6 +14,7 @@ import {
   isCorrectResponse,
 } from '@/src/domain/exercises/grading';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useIsCompact } from '@/src/hooks/useIsCompact';
 import { useServices } from '@/src/hooks/useServices';
 import { chineseStrings } from '@/src/strings/chinese';
 import { commonStrings } from '@/src/strings/common';
@@ -45,6 +46,8 @@ export function ExerciseStep({
     'audioFile' in exercise && !audio.hasClip(exercise.audioFile),
   );
   const title = exerciseStrings.titles[exercise.type];
+  // On a compact screen, the feedback needs the title's space.
+  const isTitleShown = !(useIsCompact() && isRecorded);
   const hasCheckButton = exercise.type !== 'match';
   useAnnouncement(isAudioMissing ? chineseStrings.audioUnavailable : title);
 
@@ -74,16 +77,18 @@ export function ExerciseStep({
   return (
     <>
       <ScreenBody hasBottomInset={!isAnswered && !hasCheckButton}>
-        <View>
-          {isRetry && (
-            <AppText variant="label" color="onPrimaryContainer">
-              {exerciseStrings.retryLabel}
+        {isTitleShown && (
+          <View>
+            {isRetry && (
+              <AppText variant="label" color="onPrimaryContainer">
+                {exerciseStrings.retryLabel}
+              </AppText>
+            )}
+            <AppText role="heading" variant="heading">
+              {title}
             </AppText>
-          )}
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-        </View>
+          </View>
+        )}
         <ExerciseView
           exercise={exercise}
           response={response}

@@ -103,7 +103,7 @@ export function FeedbackPanel({ exercise, response, isRetry, onContinue }: Props
 
 const styles = StyleSheet.create({
   panel: {
-    maxHeight: '55%',
+    maxHeight: '60%',
     paddingTop: spacing.sm,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -4,11 +4,12 @@ import { HanziText } from '@/src/components/chinese/HanziText';
 import { RubyWord } from '@/src/components/chinese/RubyWord';
 import type { ExerciseViewProps } from '@/src/components/exercises/exerciseViewProps';
 import { getOptionStatus } from '@/src/components/exercises/optionStatus';
+import { PromptCard } from '@/src/components/exercises/PromptCard';
 import { WordTile } from '@/src/components/exercises/WordTile';
 import { AppText } from '@/src/components/ui/AppText';
-import { Card } from '@/src/components/ui/Card';
 import { Divider } from '@/src/components/ui/Divider';
 import { useClipPlayer } from '@/src/hooks/useClipPlayer';
+import { useIsCompact } from '@/src/hooks/useIsCompact';
 import { exerciseStrings } from '@/src/strings/exercises';
 import { radius, spacing, typography } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
@@ -16,6 +17,7 @@ import { useColors } from '@/src/theme/useColors';
 export function FillBlankExercise(props: ExerciseViewProps<'fillBlank'>) {
   const { exercise, response, isAnswered, onResponseChange } = props;
   const colors = useColors();
+  const isCompact = useIsCompact();
   const { playClip, preloadClip } = useClipPlayer();
   const selectedOption = exercise.optionExpressions.find(({ hanzi }) => hanzi === response[0]);
 
@@ -33,7 +35,7 @@ export function FillBlankExercise(props: ExerciseViewProps<'fillBlank'>) {
 
   return (
     <>
-      <Card style={styles.card}>
+      <PromptCard style={styles.card}>
         <AppText variant="subheading">{exercise.prompt}</AppText>
         <Divider />
         <View style={styles.wrappingRow}>
@@ -46,7 +48,7 @@ export function FillBlankExercise(props: ExerciseViewProps<'fillBlank'>) {
             </View>
           ))}
         </View>
-      </Card>
+      </PromptCard>
       <View role="radiogroup" style={styles.wrappingRow}>
         {exercise.optionExpressions.map((option) => (
           <WordTile
@@ -56,7 +58,7 @@ export function FillBlankExercise(props: ExerciseViewProps<'fillBlank'>) {
             expression={option}
             status={getOptionStatus(option.hanzi, props)}
             disabled={isAnswered}
-            style={styles.option}
+            style={[styles.option, !isCompact && styles.tallOption]}
             onPressIn={() => preloadClip(option.audioFile)}
             onPress={() => {
               void playClip(option.audioFile);
@@ -70,11 +72,12 @@ export function FillBlankExercise(props: ExerciseViewProps<'fillBlank'>) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, marginBottom: spacing.xs },
+  card: { gap: spacing.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   token: { flexDirection: 'row' },
   punctuation: { marginTop: typography.caption.lineHeight },
   blank: { minWidth: 64, minHeight: 52, paddingHorizontal: spacing.sm, borderRadius: radius.tile },
   emptyBlank: { borderWidth: 2, borderStyle: 'dashed' },
-  option: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.md },
+  option: { flexGrow: 1, flexBasis: '40%' },
+  tallOption: { paddingVertical: spacing.md },
 });

@@ -2,19 +2,19 @@ import { StyleSheet } from 'react-native';
 
 import { ChoiceList } from '@/src/components/exercises/ChoiceList';
 import type { ExerciseViewProps } from '@/src/components/exercises/exerciseViewProps';
+import { PromptCard } from '@/src/components/exercises/PromptCard';
 import { SkipListening } from '@/src/components/exercises/SkipListening';
 import { PlayControls } from '@/src/components/chinese/PlayControls';
-import { Card } from '@/src/components/ui/Card';
 
 export function ListeningExercise(props: ExerciseViewProps<'listening'>) {
   return (
     <>
-      <Card style={styles.prompt}>
+      <PromptCard style={styles.prompt}>
         <PlayControls
           audioFile={props.exercise.audioFile}
           onUnavailable={props.onAudioUnavailable}
         />
-      </Card>
+      </PromptCard>
       <ChoiceList {...props} />
       {!props.isAnswered && <SkipListening onSkip={props.onSkip} />}
     </>

@@ -5,11 +5,11 @@ import { PlayButton } from '@/src/components/chinese/PlayButton';
 import { DraggableTile } from '@/src/components/exercises/DraggableTile';
 import type { ExerciseViewProps } from '@/src/components/exercises/exerciseViewProps';
 import type { OptionStatus } from '@/src/components/exercises/optionStatus';
+import { PromptCard } from '@/src/components/exercises/PromptCard';
 import { useTileOrder } from '@/src/components/exercises/useTileOrder';
 import { WordTile } from '@/src/components/exercises/WordTile';
 import { AppText } from '@/src/components/ui/AppText';
-import { Card } from '@/src/components/ui/Card';
-import { isCorrectResponse } from '@/src/domain/exercises/grading';
+import { isCompleteResponse, isCorrectResponse } from '@/src/domain/exercises/grading';
 import { useServices } from '@/src/hooks/useServices';
 import { chineseStrings } from '@/src/strings/chinese';
 import { exerciseStrings } from '@/src/strings/exercises';
@@ -84,10 +84,16 @@ export function OrderExercise({
     );
   }
 
+  const hint = (
+    <AppText variant="caption" color="textMuted" isCentered>
+      {exerciseStrings.orderHint(exercise.answer.length)}
+    </AppText>
+  );
+  const isPartlyPlaced = placedTiles.length > 0 && !isCompleteResponse(exercise, response);
   const isDraggingPlacedTile = draggedTile !== undefined && placedTiles.includes(draggedTile);
   return (
     <>
-      <Card style={styles.prompt}>
+      <PromptCard style={styles.prompt}>
         <PlayButton
           audioFile={exercise.audioFile}
           label={chineseStrings.playSentence}
@@ -96,7 +102,7 @@ export function OrderExercise({
         <AppText variant="subheading" style={styles.promptText}>
           {exercise.prompt}
         </AppText>
-      </Card>
+      </PromptCard>
       <View
         ref={answerAreaRef}
         testID="answer-tiles"
@@ -110,6 +116,7 @@ export function OrderExercise({
         ]}
       >
         {placedTiles.map(renderTile)}
+        {placedTiles.length === 0 && <View style={styles.placeholder}>{hint}</View>}
       </View>
       <View testID="bank-tiles" style={[styles.tiles, styles.bank]}>
         {exercise.optionExpressions.map((expression, tile) =>
@@ -128,22 +135,16 @@ export function OrderExercise({
           ),
         )}
       </View>
-      {!isAnswered && (
-        <AppText variant="caption" color="textMuted" isCentered>
-          {exerciseStrings.orderHint(exercise.answer.length)}
-        </AppText>
-      )}
+      {/* The hint keeps its space while hidden, so that the tiles do not move between taps. */}
+      <View aria-hidden={!isPartlyPlaced} style={!isPartlyPlaced && styles.invisible}>
+        {hint}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
+  prompt: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   promptText: { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start', gap: spacing.sm },
   answerArea: {
@@ -154,6 +155,7 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderRadius: radius.card,
   },
+  placeholder: { position: 'absolute', inset: spacing.sm, justifyContent: 'center' },
   bank: { justifyContent: 'center', marginTop: spacing.xs },
   slotContent: { flexGrow: 1 },
   raised: { zIndex: 1 },

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlayControls } from '@/src/components/chinese/PlayControls';
 import type { ExerciseViewProps } from '@/src/components/exercises/exerciseViewProps';
+import { PromptCard } from '@/src/components/exercises/PromptCard';
 import { SkipListening } from '@/src/components/exercises/SkipListening';
 import { ToneOption } from '@/src/components/exercises/ToneOption';
 import { AppText } from '@/src/components/ui/AppText';
-import { Card } from '@/src/components/ui/Card';
 import { useIsCompact } from '@/src/hooks/useIsCompact';
 import { exerciseStrings } from '@/src/strings/exercises';
 import { spacing } from '@/src/theme/tokens';
@@ -18,14 +18,14 @@ export function ToneExercise(props: ExerciseViewProps<'tone'>) {
   const isCompact = useIsCompact();
   return (
     <>
-      <Card style={styles.card}>
+      <PromptCard style={styles.card}>
         <PlayControls audioFile={exercise.audioFile} onUnavailable={onAudioUnavailable} />
         {!isAnswered && !isCompact && (
           <AppText variant="caption" color="textMuted" isCentered>
             {exerciseStrings.toneHint}
           </AppText>
         )}
-      </Card>
+      </PromptCard>
       <View role="radiogroup" style={styles.grid}>
         {chunk(exercise.options, COLUMN_COUNT).map((options, rowIndex) => (
           <View key={rowIndex} style={styles.row}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HanziText } from '@/src/components/chinese/HanziText';
 import { PlayButton } from '@/src/components/chinese/PlayButton';
-import { Card } from '@/src/components/ui/Card';
+import { PromptCard } from '@/src/components/exercises/PromptCard';
 import type { Expression } from '@/src/domain/course';
 import { useHanziScript } from '@/src/hooks/useHanziScript';
 import { useIsCompact } from '@/src/hooks/useIsCompact';
@@ -15,7 +15,7 @@ export function WordPrompt({ word, onAudioUnavailable, children }: Props) {
   const { getHanzi } = useHanziScript();
   const hanziSize = useIsCompact() ? 34 : 46;
   return (
-    <Card style={styles.card}>
+    <PromptCard style={styles.card}>
       <PlayButton
         audioFile={word.audioFile}
         variant="primary"
@@ -27,11 +27,11 @@ export function WordPrompt({ word, onAudioUnavailable, children }: Props) {
         <HanziText size={hanziSize}>{getHanzi(word)}</HanziText>
         {children}
       </View>
-    </Card>
+    </PromptCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginBottom: spacing.xs },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   texts: { flex: 1 },
 });

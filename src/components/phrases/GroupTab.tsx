@@ -47,7 +47,8 @@ const styles = StyleSheet.create({
     flexBasis: '22%',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
 });

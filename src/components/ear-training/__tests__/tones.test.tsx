@@ -7,7 +7,7 @@ import type { TestServices } from '@/dev/testing/testServices';
 import { getEarDrill } from '@/src/data/earDrills';
 import { getTone } from '@/src/domain/pinyin/tone';
 
-const FIRST_DRILL_BUTTON = 'Luyện: Thanh 1 và thanh 4';
+const FIRST_DRILL_BUTTON = 'Luyện: Thanh 1 và 4';
 const exercises = getEarDrill('tone', 'oneFour', []);
 const exercise = exercises[0]!;
 let services: TestServices;
