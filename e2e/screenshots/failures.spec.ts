@@ -47,9 +47,6 @@ test('failed write', async ({ page }) => {
   await clickButton(page, /^Đổi ngành học/);
   await page.evaluate(injectStorageError, 'setItem' as const);
   await clickButton(page, /^CNC/, 'radio');
-  await page
-    .getByText(/^Chưa lưu được tiến độ/)
-    .first()
-    .waitFor();
+  await page.getByText(/^Chưa lưu được tiến độ/).waitFor();
   await captureScreen(page, 'app-write-failed');
 });

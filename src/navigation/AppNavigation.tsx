@@ -7,6 +7,7 @@ import {
 import { RootNavigator } from '@/src/navigation/RootNavigator';
 import type { StackParamList } from '@/src/navigation/routes';
 import { useSignInLink } from '@/src/navigation/useSignInLink';
+import { useWriteFailureToast } from '@/src/navigation/useWriteFailureToast';
 import { useColors } from '@/src/theme/useColors';
 
 export function AppNavigation() {
@@ -14,6 +15,7 @@ export function AppNavigation() {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
   const navigationRef = useNavigationContainerRef<StackParamList>();
   useSignInLink(navigationRef);
+  useWriteFailureToast(navigationRef);
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>

@@ -1,4 +1,4 @@
-import { StorageNotices } from '@/src/components/app/StorageNotices';
+import { UnreadableDataSheet } from '@/src/components/app/UnreadableDataSheet';
 import { useAppLifecycle } from '@/src/components/app/useAppLifecycle';
 import { useRootBackground } from '@/src/components/app/useRootBackground';
 import { ToastProvider } from '@/src/components/ui/ToastProvider';
@@ -18,7 +18,7 @@ export function AppShell() {
       <ToastProvider>
         <TouchBlocker>
           <AppNavigation />
-          <StorageNotices />
+          <UnreadableDataSheet />
         </TouchBlocker>
       </ToastProvider>
     </TrackContext>

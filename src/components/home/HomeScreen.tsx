@@ -10,6 +10,7 @@ import { Notice } from '@/src/components/ui/Notice';
 import { Screen } from '@/src/components/ui/Screen';
 import { ScreenBody } from '@/src/components/ui/ScreenBody';
 import { toLocalDate } from '@/src/domain/localDate';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useNow } from '@/src/hooks/useNow';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { selectIsWriteFailing } from '@/src/store/selectors';
@@ -21,6 +22,7 @@ export function HomeScreen() {
   const isWriteFailing = useAppSelector(selectIsWriteFailing);
   const [isTrackSheetOpen, setIsTrackSheetOpen] = useState(false);
   const openTrackSheet = () => setIsTrackSheetOpen(true);
+  useAnnouncement(isWriteFailing ? appStrings.writeFailed : undefined);
 
   return (
     <Screen>

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { seedStorage } from '@/dev/seedStorage';
 import { openNextLesson } from '@/dev/testing/lessonActions';
-import { launchApp, pressButton } from '@/dev/testing/renderApp';
+import { launchApp, pressButton, renderApp } from '@/dev/testing/renderApp';
 import { getTestLesson } from '@/dev/testing/testLesson';
 import { createTestServices } from '@/dev/testing/testServices';
 
@@ -37,6 +37,16 @@ test('the learner is told about a rejected write', async () => {
   await pressButton('Tiếp tục');
 
   expect(screen.getByText(/^Chưa lưu được tiến độ/)).toBeOnTheScreen();
+});
+
+test('Home reports a rejected write only once', async () => {
+  await renderApp();
+  await pressButton(/^Đổi ngành học/);
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk is full'));
+
+  await pressButton(/^CNC/, 'radio');
+
+  expect(screen.getAllByText(/^Chưa lưu được tiến độ/)).toHaveLength(1);
 });
 
 test('a render error offers a retry that returns to Home', async () => {
