@@ -89,3 +89,21 @@ test('recording', async ({ page, context }) => {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
   await captureScreen(page, 'recording');
 });
+
+test('comparing a recording with the model', async ({ page, context }) => {
+  await context.grantPermissions(['microphone']);
+  // Clips stay paused, which holds each phase until `finishClip` seeks to the clip's end.
+  await page.addInitScript(() => {
+    HTMLMediaElement.prototype.play = async function () {
+      addEventListener('finishClip', () => (this.currentTime = this.duration), { once: true });
+    };
+  });
+  await openApp(page, qc.createStepSeed('word'));
+  await clickButton(page, 'Vào học');
+  await clickButton(page, 'Ghi âm giọng bạn');
+  await page.getByText('Giọng mẫu').waitFor();
+  await captureScreen(page, 'recording-model');
+  await page.evaluate(() => dispatchEvent(new Event('finishClip')));
+  await page.getByText('Giọng bạn', { exact: true }).waitFor();
+  await captureScreen(page, 'recording-own');
+});
