@@ -3,18 +3,16 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { type Seed, seedStorage } from '@/dev/seedStorage';
+import { NOW_MS } from '@/dev/testing/testClock';
 import { createTestServices, type TestServices } from '@/dev/testing/testServices';
 import { App } from '@/src/App';
 import { DOUBLE_TAP_DELAY_MS } from '@/src/components/ui/DoubleTapGuard';
 import { openStorage } from '@/src/storage/storage';
 
-/** The time at which each whole-app test starts: a Wednesday morning in Vietnam. */
-export const TEST_NOW_MS = Date.parse('2027-01-13T09:00:00+07:00');
-
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: TEST_NOW_MS });
+  jest.useFakeTimers({ now: NOW_MS });
   jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };

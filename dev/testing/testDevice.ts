@@ -1,6 +1,7 @@
 import { type Seed, seedStorage } from '@/dev/seedStorage';
 import { createFakeKeyValueStore } from '@/dev/standIns/fakeKeyValueStore';
 import { createInMemoryServer, type InMemoryServer } from '@/dev/standIns/inMemoryServer';
+import { NOW_MS } from '@/dev/testing/testClock';
 import { createTestServices } from '@/dev/testing/testServices';
 import { getLessonOutlines } from '@/src/data/catalog';
 import { getSignInMethod } from '@/src/domain/account';
@@ -18,8 +19,6 @@ import {
 } from '@/src/store/actions';
 import { openStore } from '@/src/store/openStore';
 
-export const TODAY = '2027-01-13';
-export const NOW_MS = Date.parse(`${TODAY}T09:00:00+07:00`);
 export const EMAIL = 'lan@example.com';
 
 export const LESSONS = getLessonOutlines('basics');

@@ -3,22 +3,17 @@ import { screen } from '@testing-library/react-native';
 import { createInMemoryServer } from '@/dev/standIns/inMemoryServer';
 import { renderAccount, setOnline, signIn } from '@/dev/testing/accountActions';
 import { openNextLesson, passExercises } from '@/dev/testing/lessonActions';
-import {
-  pressButton,
-  renderApp,
-  restartApp,
-  setAppState,
-  TEST_NOW_MS,
-} from '@/dev/testing/renderApp';
+import { pressButton, renderApp, restartApp, setAppState } from '@/dev/testing/renderApp';
 import { reviewCard } from '@/dev/testing/reviewActions';
 import { createDeckSeed } from '@/dev/testing/testCards';
+import { NOW_MS } from '@/dev/testing/testClock';
 import { readAccount } from '@/dev/testing/testDevice';
 import { getTestLesson } from '@/dev/testing/testLesson';
 import { createOneLessonProgress, createTestAttempts } from '@/dev/testing/testProgress';
 import { DAY_MS } from '@/src/domain/timestamp';
 
 const cnc = getTestLesson('cnc');
-const dueCardSeed = createDeckSeed([cnc.words[0]!.id], TEST_NOW_MS);
+const dueCardSeed = createDeckSeed([cnc.words[0]!.id], NOW_MS);
 
 /** Keeps the app in the background for `dayCount` days and returns it to the foreground. */
 async function advanceDays(dayCount: number) {
@@ -73,7 +68,7 @@ test('a lesson resumed on the next day adds only its remaining XP to that day', 
 });
 
 test('mistakes leave the error chart after 30 days', async () => {
-  const attempts = createTestAttempts({ category: 'tone', timeMs: TEST_NOW_MS, wrongCount: 5 });
+  const attempts = createTestAttempts({ category: 'tone', timeMs: NOW_MS, wrongCount: 5 });
   await renderApp(createOneLessonProgress(attempts));
   await pressButton('Thống kê', 'tab');
 

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { createSampleProgress, THREE_YEARS_DAY_COUNT } from '@/dev/sampleProgress';
+import { NOW_MS } from '@/dev/testing/testClock';
 import {
   CORRECT_ANSWER,
   createLessonSession,
@@ -8,7 +9,6 @@ import {
   flushPromises,
   launchDevice,
   launchSignedInDevice,
-  NOW_MS,
   SECOND_LESSON,
   type TestDevice,
 } from '@/dev/testing/testDevice';

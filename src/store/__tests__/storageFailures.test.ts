@@ -1,11 +1,11 @@
 import { createSampleProgress } from '@/dev/sampleProgress';
+import { TODAY } from '@/dev/testing/testClock';
 import {
   CORRECT_ANSWER,
   createLessonSession,
   FIRST_LESSON,
   launchDevice,
   type TestDevice,
-  TODAY,
 } from '@/dev/testing/testDevice';
 import { completeLesson, recordAnswer, saveLessonSession } from '@/src/store/actions';
 import { WRITE_RETRY_DELAY_MS } from '@/src/store/persistence';

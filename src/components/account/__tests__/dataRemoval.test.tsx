@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createSampleProgress } from '@/dev/sampleProgress';
 import { createInMemoryServer, type InMemoryServer } from '@/dev/standIns/inMemoryServer';
 import { renderAccount, setOnline, signIn, signOut } from '@/dev/testing/accountActions';
-import { pressButton, readStoredData, TEST_NOW_MS } from '@/dev/testing/renderApp';
+import { pressButton, readStoredData } from '@/dev/testing/renderApp';
+import { NOW_MS } from '@/dev/testing/testClock';
 import { FIRST_LESSON, listLessonIds, readAccount } from '@/dev/testing/testDevice';
 import type { TestServices } from '@/dev/testing/testServices';
 import { ApiError } from '@/src/services/api/apiError';
@@ -19,7 +20,7 @@ beforeEach(async () => {
   server = createInMemoryServer();
   services = await renderAccount(
     server,
-    createSampleProgress({ nowMs: TEST_NOW_MS, trackId: 'basics', dayCount: 1 }),
+    createSampleProgress({ nowMs: NOW_MS, trackId: 'basics', dayCount: 1 }),
   );
 });
 

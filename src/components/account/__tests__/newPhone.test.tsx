@@ -4,18 +4,13 @@ import { screen } from '@testing-library/react-native';
 import { createSampleProgress } from '@/dev/sampleProgress';
 import { createInMemoryServer, type InMemoryServer } from '@/dev/standIns/inMemoryServer';
 import { enterCode, renderAccount, requestCode, signIn } from '@/dev/testing/accountActions';
-import {
-  advanceTime,
-  launchApp,
-  pressButton,
-  readStoredData,
-  TEST_NOW_MS,
-} from '@/dev/testing/renderApp';
+import { advanceTime, launchApp, pressButton, readStoredData } from '@/dev/testing/renderApp';
+import { NOW_MS } from '@/dev/testing/testClock';
 import { launchDevice, launchSignedInDevice } from '@/dev/testing/testDevice';
 import { createTestServices } from '@/dev/testing/testServices';
 import { ApiError } from '@/src/services/api/apiError';
 
-const FIVE_LESSONS = createSampleProgress({ nowMs: TEST_NOW_MS, trackId: 'cnc', dayCount: 5 });
+const FIVE_LESSONS = createSampleProgress({ nowMs: NOW_MS, trackId: 'cnc', dayCount: 5 });
 
 let server: InMemoryServer;
 

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createSampleProgress } from '@/dev/sampleProgress';
 import { createInMemoryServer, type InMemoryServer } from '@/dev/standIns/inMemoryServer';
 import { renderAccount, signIn, signOut } from '@/dev/testing/accountActions';
-import { pressButton, readStoredData, TEST_NOW_MS } from '@/dev/testing/renderApp';
+import { pressButton, readStoredData } from '@/dev/testing/renderApp';
+import { NOW_MS } from '@/dev/testing/testClock';
 import {
   FIRST_LESSON,
   launchDevice,
@@ -27,7 +28,7 @@ beforeEach(async () => {
   await otherDevice.finishLesson(SECOND_LESSON);
   services = await renderAccount(
     server,
-    createSampleProgress({ nowMs: TEST_NOW_MS, trackId: 'basics', dayCount: 1 }),
+    createSampleProgress({ nowMs: NOW_MS, trackId: 'basics', dayCount: 1 }),
   );
 });
 

@@ -2,14 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import type { Seed } from '@/dev/seedStorage';
 import { answerExercise, passExercises } from '@/dev/testing/lessonActions';
-import { pressButton, readStoredData, renderApp, TEST_NOW_MS } from '@/dev/testing/renderApp';
+import { pressButton, readStoredData, renderApp } from '@/dev/testing/renderApp';
+import { NOW_MS } from '@/dev/testing/testClock';
 import { getTestLesson } from '@/dev/testing/testLesson';
 import { createOneLessonProgress, createTestAttempts } from '@/dev/testing/testProgress';
 import { generateCategoryDrill } from '@/src/data/drills';
 import type { ExerciseOfType } from '@/src/domain/exercises/exercise';
 import { toLocalDate } from '@/src/domain/localDate';
 
-const today = toLocalDate(TEST_NOW_MS);
+const today = toLocalDate(NOW_MS);
 const { words } = getTestLesson('basics');
 const progress = createOneLessonProgress();
 const grammarDrill = generateCategoryDrill(progress, 'grammar', today);
@@ -26,7 +27,7 @@ test('a drill starts with the word that the learner got wrong', async () => {
   const { id: wordId, meaningVi } = words[3]!;
   const attempts = createTestAttempts({
     category: 'vocab',
-    timeMs: TEST_NOW_MS,
+    timeMs: NOW_MS,
     wrongCount: 1,
     wordId,
   });

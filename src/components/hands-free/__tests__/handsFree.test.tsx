@@ -8,8 +8,8 @@ import {
   renderApp,
   restartApp,
   setAppState,
-  TEST_NOW_MS,
 } from '@/dev/testing/renderApp';
+import { NOW_MS } from '@/dev/testing/testClock';
 import { getTestLesson } from '@/dev/testing/testLesson';
 import type { TestServices } from '@/dev/testing/testServices';
 import { createProgress } from '@/src/domain/progress';
@@ -18,7 +18,7 @@ import { createCard } from '@/src/domain/scheduler';
 const CLIPS_PER_ITEM = 4;
 const { dialogue, words } = getTestLesson('basics');
 const word = words[0]!;
-const dueWordSeed = createProgress({ cards: [createCard(word.id, TEST_NOW_MS)] });
+const dueWordSeed = createProgress({ cards: [createCard(word.id, NOW_MS)] });
 
 async function openPlayer(rowName = /Chương 1 ·/, seed?: Seed) {
   const { backgroundAudio } = await renderApp(seed);

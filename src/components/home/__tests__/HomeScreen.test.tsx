@@ -2,13 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createSampleProgress } from '@/dev/sampleProgress';
 import { answerExercise, openNextLesson } from '@/dev/testing/lessonActions';
-import {
-  advanceTime,
-  pressButton,
-  renderApp,
-  setAppState,
-  TEST_NOW_MS,
-} from '@/dev/testing/renderApp';
+import { advanceTime, pressButton, renderApp, setAppState } from '@/dev/testing/renderApp';
+import { NOW_MS } from '@/dev/testing/testClock';
 import { getTestLesson } from '@/dev/testing/testLesson';
 import { createProgress } from '@/src/domain/progress';
 import { createCard } from '@/src/domain/scheduler';
@@ -60,7 +55,7 @@ test('returning to the app on the next day shows that day’s XP at once', async
   await renderApp({ xpByDay: { '2027-01-13': 30 } });
   await setAppState('background');
 
-  jest.setSystemTime(TEST_NOW_MS + DAY_MS);
+  jest.setSystemTime(NOW_MS + DAY_MS);
   await setAppState('active');
 
   expect(screen.getByText('0 / 50 XP')).toBeOnTheScreen();

@@ -37,6 +37,7 @@ describe('word cards', () => {
     const { audio } = await openNextLesson(cnc.createStepSeed('word'));
 
     fireEvent(screen.getByRole('button', { name: 'Nghe cả câu' }), 'pressIn');
+    await advanceTime(0);
 
     expect(audio.preloadedFile).toBe(firstWord.example.audioFile);
   });

@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Seed } from '@/dev/seedStorage';
-import { pressButton, readStoredData, TEST_NOW_MS } from '@/dev/testing/renderApp';
+import { pressButton, readStoredData } from '@/dev/testing/renderApp';
 import { enterQuery, openVocabulary } from '@/dev/testing/reviewActions';
 import { createDeckSeed } from '@/dev/testing/testCards';
+import { NOW_MS } from '@/dev/testing/testClock';
 import { getWord } from '@/src/data/packs';
 import { getWordLesson } from '@/src/data/vocabulary';
 import { DAY_MS } from '@/src/domain/timestamp';
 
 const WORD_ID = '电阻';
-const dueSeed = createDeckSeed([WORD_ID], TEST_NOW_MS);
+const dueSeed = createDeckSeed([WORD_ID], NOW_MS);
 
 async function openFlashcardBack(seed?: Seed) {
   await openVocabulary(seed);
@@ -46,7 +47,7 @@ test('the list shows the new learning state after a grade', async () => {
 
 test.each([
   { label: 'an unlearned word', seed: undefined },
-  { label: 'a card that is not due', seed: createDeckSeed([WORD_ID], TEST_NOW_MS + DAY_MS) },
+  { label: 'a card that is not due', seed: createDeckSeed([WORD_ID], NOW_MS + DAY_MS) },
 ])('$label flips but offers no grade', async ({ seed }) => {
   await openFlashcardBack(seed);
 

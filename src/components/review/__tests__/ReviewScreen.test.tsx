@@ -1,21 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { openNextLesson, passExercises } from '@/dev/testing/lessonActions';
-import {
-  advanceTime,
-  pressButton,
-  readStoredData,
-  setAppState,
-  TEST_NOW_MS,
-} from '@/dev/testing/renderApp';
+import { advanceTime, pressButton, readStoredData, setAppState } from '@/dev/testing/renderApp';
 import { openReview, reviewCard } from '@/dev/testing/reviewActions';
 import { createDeckSeed } from '@/dev/testing/testCards';
+import { NOW_MS } from '@/dev/testing/testClock';
 import { getTestLesson } from '@/dev/testing/testLesson';
 import { listWordIds } from '@/src/data/vocabulary';
 import { DAY_MS, MINUTE_MS } from '@/src/domain/timestamp';
 
 const UNDO_LABEL = 'Chọn lại cho thẻ vừa ôn';
-const twoCardSeed = createDeckSeed(['小心', '图纸'], TEST_NOW_MS);
+const twoCardSeed = createDeckSeed(['小心', '图纸'], NOW_MS);
 
 test('"Good" makes a card of a just-completed lesson due in 1 day, in state learning', async () => {
   const { exercises, words, createExerciseSeed } = getTestLesson('cnc');
@@ -32,7 +27,7 @@ test('"Good" makes a card of a just-completed lesson due in 1 day, in state lear
 });
 
 test('the most overdue card comes first', async () => {
-  const overdueSeed = createDeckSeed(['电阻'], TEST_NOW_MS - DAY_MS);
+  const overdueSeed = createDeckSeed(['电阻'], NOW_MS - DAY_MS);
 
   await openReview({ cards: { ...twoCardSeed.cards, ...overdueSeed.cards } });
 
@@ -40,7 +35,7 @@ test('the most overdue card comes first', async () => {
 });
 
 test('each grade shows its next interval', async () => {
-  await openReview(createDeckSeed(['图纸'], TEST_NOW_MS, { reps: 2, intervalDays: 6 }));
+  await openReview(createDeckSeed(['图纸'], NOW_MS, { reps: 2, intervalDays: 6 }));
 
   await pressButton('Xem nghĩa');
 
@@ -92,7 +87,7 @@ describe('after the first of two grades', () => {
   });
 
   test('a card that is no longer due is left out of the summary', async () => {
-    jest.setSystemTime(TEST_NOW_MS - MINUTE_MS);
+    jest.setSystemTime(NOW_MS - MINUTE_MS);
 
     await reviewCard('Dễ');
 
@@ -101,7 +96,7 @@ describe('after the first of two grades', () => {
 });
 
 test('a round ends after 20 cards and offers the rest', async () => {
-  await openReview(createDeckSeed(listWordIds(['basics']).slice(0, 23), TEST_NOW_MS));
+  await openReview(createDeckSeed(listWordIds(['basics']).slice(0, 23), NOW_MS));
 
   for (let cardIndex = 0; cardIndex < 20; cardIndex++) await reviewCard('Nhớ');
   await pressButton('Ôn tiếp 3 thẻ');
@@ -121,14 +116,14 @@ test('a badge earned in an unfinished round is announced on leaving', async () =
 
 describe('with no card due', () => {
   test('the screen shows the next due time', async () => {
-    await openReview(createDeckSeed(['小心'], TEST_NOW_MS + DAY_MS));
+    await openReview(createDeckSeed(['小心'], NOW_MS + DAY_MS));
 
     expect(screen.getByText('Không có thẻ nào đến hạn')).toBeOnTheScreen();
     expect(screen.getByText('Thẻ tiếp theo đến hạn lúc 09:00 ngày mai.')).toBeOnTheScreen();
   });
 
   test('a card that falls due can be reviewed without leaving the screen', async () => {
-    await openReview(createDeckSeed(['小心'], TEST_NOW_MS + MINUTE_MS));
+    await openReview(createDeckSeed(['小心'], NOW_MS + MINUTE_MS));
 
     await advanceTime(2 * MINUTE_MS);
     await pressButton('Ôn ngay');

@@ -5,11 +5,11 @@ import {
   pressButton,
   pressElement,
   readStoredData,
-  TEST_NOW_MS,
   waitForIdle,
 } from '@/dev/testing/renderApp';
 import { openReview, reviewCard } from '@/dev/testing/reviewActions';
 import { createDeckSeed } from '@/dev/testing/testCards';
+import { NOW_MS } from '@/dev/testing/testClock';
 import type { TestServices } from '@/dev/testing/testServices';
 import { getWord } from '@/src/data/packs';
 
@@ -19,7 +19,7 @@ const nextWord = getWord('图纸');
 let services: TestServices;
 
 beforeEach(async () => {
-  services = await openReview(createDeckSeed([word.id, nextWord.id], TEST_NOW_MS));
+  services = await openReview(createDeckSeed([word.id, nextWord.id], NOW_MS));
 });
 
 type GetElement = () => Parameters<typeof pressElement>[0];

@@ -1,13 +1,14 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { Seed } from '@/dev/seedStorage';
-import { advanceTime, pressButton, renderApp, TEST_NOW_MS } from '@/dev/testing/renderApp';
+import { advanceTime, pressButton, renderApp } from '@/dev/testing/renderApp';
+import { NOW_MS } from '@/dev/testing/testClock';
 import { getTestLesson } from '@/dev/testing/testLesson';
 import { createOneLessonProgress, createTestAttempts } from '@/dev/testing/testProgress';
 import { createProgress } from '@/src/domain/progress';
 import { MINUTE_MS } from '@/src/domain/timestamp';
 
-const tone = { category: 'tone', timeMs: TEST_NOW_MS } as const;
+const tone = { category: 'tone', timeMs: NOW_MS } as const;
 
 async function openStats(seed?: Seed) {
   await renderApp(seed);

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, TEST_NOW_MS } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/renderApp';
 import { enterQuery, openVocabulary } from '@/dev/testing/reviewActions';
 import { createDeckSeed } from '@/dev/testing/testCards';
+import { NOW_MS } from '@/dev/testing/testClock';
 import { getAllWords, getWords } from '@/src/data/packs';
 import { DAY_MS } from '@/src/domain/timestamp';
 
@@ -31,7 +32,7 @@ test('a row plays its word', async () => {
 });
 
 test('the list counts the learned words among all course words', async () => {
-  await openVocabulary(createDeckSeed(['小心', '图纸'], TEST_NOW_MS));
+  await openVocabulary(createDeckSeed(['小心', '图纸'], NOW_MS));
 
   expect(screen.getByText(`Đã học 2 / ${getAllWords().length} từ`)).toBeOnTheScreen();
 });
@@ -53,9 +54,9 @@ test('the filter limits the list to one track', async () => {
 
 test.each([
   ['Chưa học', undefined],
-  ['Cần ôn', createDeckSeed(['你好'], TEST_NOW_MS)],
-  ['Đang học', createDeckSeed(['你好'], TEST_NOW_MS + DAY_MS, { state: 'relearning' })],
-  ['Đã thuộc', createDeckSeed(['你好'], TEST_NOW_MS + DAY_MS, { state: 'review' })],
+  ['Cần ôn', createDeckSeed(['你好'], NOW_MS)],
+  ['Đang học', createDeckSeed(['你好'], NOW_MS + DAY_MS, { state: 'relearning' })],
+  ['Đã thuộc', createDeckSeed(['你好'], NOW_MS + DAY_MS, { state: 'review' })],
 ])('a row shows the learning state %j', async (expectedState, seed) => {
   await openVocabulary(seed);
 

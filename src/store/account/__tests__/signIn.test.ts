@@ -1,12 +1,12 @@
 import { range } from 'es-toolkit';
 
+import { NOW_MS } from '@/dev/testing/testClock';
 import {
   EMAIL,
   FIRST_LESSON,
   launchDevice,
   launchSignedInDevice,
   listLessonIds,
-  NOW_MS,
   type TestDevice,
 } from '@/dev/testing/testDevice';
 import { CHALLENGE_LIFETIME_MS } from '@/src/domain/account';

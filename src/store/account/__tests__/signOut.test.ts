@@ -1,3 +1,4 @@
+import { TODAY } from '@/dev/testing/testClock';
 import {
   CORRECT_ANSWER,
   FIRST_LESSON,
@@ -6,7 +7,6 @@ import {
   listLessonIds,
   readAccount,
   type TestDevice,
-  TODAY,
 } from '@/dev/testing/testDevice';
 import { createProgress } from '@/src/domain/progress';
 import { deleteAccount, recordAnswer, resetDevice, signOut } from '@/src/store/actions';

@@ -1,14 +1,13 @@
 import { createSampleProgress, THREE_YEARS_DAY_COUNT } from '@/dev/sampleProgress';
+import { NOW_MS, TODAY } from '@/dev/testing/testClock';
 import {
   CORRECT_ANSWER,
   createLessonSession,
   FIRST_LESSON,
   FIRST_WORD_ID,
   launchDevice,
-  NOW_MS,
   SECOND_LESSON,
   type TestDevice,
-  TODAY,
 } from '@/dev/testing/testDevice';
 import {
   completeDrill,

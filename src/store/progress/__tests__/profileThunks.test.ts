@@ -1,4 +1,5 @@
-import { launchDevice, TODAY } from '@/dev/testing/testDevice';
+import { TODAY } from '@/dev/testing/testClock';
+import { launchDevice } from '@/dev/testing/testDevice';
 import { addDays } from '@/src/domain/localDate';
 import { DEFAULT_SETTINGS } from '@/src/domain/settings';
 import { completeOnboarding, unlockExtendedSet, updateSettings } from '@/src/store/actions';

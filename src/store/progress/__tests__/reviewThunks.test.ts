@@ -1,10 +1,5 @@
-import {
-  FIRST_WORD_ID,
-  launchDevice,
-  NOW_MS,
-  type TestDevice,
-  TODAY,
-} from '@/dev/testing/testDevice';
+import { NOW_MS, TODAY } from '@/dev/testing/testClock';
+import { FIRST_WORD_ID, launchDevice, type TestDevice } from '@/dev/testing/testDevice';
 import { createCard } from '@/src/domain/scheduler';
 import { DAY_MS } from '@/src/domain/timestamp';
 import { appBackgrounded, finishReviewRound, gradeCard, undoLastGrade } from '@/src/store/actions';

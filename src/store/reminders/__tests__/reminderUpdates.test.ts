@@ -1,11 +1,10 @@
+import { NOW_MS, TODAY } from '@/dev/testing/testClock';
 import {
   FIRST_LESSON,
   FIRST_WORD_ID,
   flushPromises,
   launchDevice,
-  NOW_MS,
   SECOND_LESSON,
-  TODAY,
 } from '@/dev/testing/testDevice';
 import { EMPTY_REMINDER_PLAN } from '@/src/domain/reminderPlan';
 import { HOUR_MS } from '@/src/domain/timestamp';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
 import { createInMemoryServer } from '@/dev/standIns/inMemoryServer';
+import { NOW_MS } from '@/dev/testing/testClock';
 import {
   launchSignedInDevice,
   LESSONS,
-  NOW_MS,
   readAccount,
   type TestDevice,
 } from '@/dev/testing/testDevice';

@@ -1,4 +1,5 @@
 import { createSampleProgress } from '@/dev/sampleProgress';
+import { TODAY } from '@/dev/testing/testClock';
 import {
   CORRECT_ANSWER,
   FIRST_LESSON,
@@ -8,7 +9,6 @@ import {
   readAccount,
   SECOND_LESSON,
   type TestDevice,
-  TODAY,
 } from '@/dev/testing/testDevice';
 import { createProgress } from '@/src/domain/progress';
 import { ApiError } from '@/src/services/api/apiError';

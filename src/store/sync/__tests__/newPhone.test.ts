@@ -1,4 +1,5 @@
 import { createSampleProgress, THREE_YEARS_DAY_COUNT } from '@/dev/sampleProgress';
+import { NOW_MS, TODAY } from '@/dev/testing/testClock';
 import {
   CORRECT_ANSWER,
   FIRST_LESSON,
@@ -6,10 +7,8 @@ import {
   launchDevice,
   launchSignedInDevice,
   listLessonIds,
-  NOW_MS,
   readAccount,
   SECOND_LESSON,
-  TODAY,
 } from '@/dev/testing/testDevice';
 import { createProfile, createProgress } from '@/src/domain/progress';
 import { createCard } from '@/src/domain/scheduler';

@@ -1,13 +1,13 @@
 import { omit, range } from 'es-toolkit';
 
 import { createSampleProgress } from '@/dev/sampleProgress';
+import { TODAY } from '@/dev/testing/testClock';
 import {
   EMAIL,
   FIRST_LESSON,
   flushPromises,
   launchSignedInDevice,
   readAccount,
-  TODAY,
 } from '@/dev/testing/testDevice';
 import { ApiError } from '@/src/services/api/apiError';
 import {

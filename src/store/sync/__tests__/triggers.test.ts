@@ -1,4 +1,5 @@
 import { createSampleProgress, THREE_YEARS_DAY_COUNT } from '@/dev/sampleProgress';
+import { NOW_MS, TODAY } from '@/dev/testing/testClock';
 import {
   CORRECT_ANSWER,
   FIRST_LESSON,
@@ -6,10 +7,8 @@ import {
   flushPromises,
   launchSignedInDevice,
   listLessonIds,
-  NOW_MS,
   readAccount,
   type TestDevice,
-  TODAY,
 } from '@/dev/testing/testDevice';
 import {
   appBackgrounded,
