@@ -1,35 +1,21 @@
 import { zip } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { ExerciseViewProps } from '@/src/components/exercises/exerciseViewProps';
-import { OptionButton } from '@/src/components/exercises/OptionButton';
-import { OPTION_COLORS, type OptionStatus } from '@/src/components/exercises/optionStatus';
-import { WordTile } from '@/src/components/exercises/WordTile';
+import { MatchTile, type Pair } from '@/src/components/exercises/MatchTile';
+import type { OptionStatus } from '@/src/components/exercises/optionStatus';
 import { AppText } from '@/src/components/ui/AppText';
-import type { Expression } from '@/src/domain/course';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { useClipPlayer } from '@/src/hooks/useClipPlayer';
 import { useServices } from '@/src/hooks/useServices';
 import { exerciseStrings } from '@/src/strings/exercises';
 import { spacing } from '@/src/theme/tokens';
 
-type Pair = { word: Expression; meaning: string };
-
 const isCorrectPair = ({ word, meaning }: Pair) => word.meaningVi === meaning;
-
-function getOptionProps(status: OptionStatus) {
-  return {
-    status,
-    'aria-selected': status === 'selected',
-    disabled: status === 'correct',
-    style: styles.option,
-  };
-}
 
 export function MatchExercise({ exercise, isAnswered, onSubmit }: ExerciseViewProps<'match'>) {
   const { haptics } = useServices();
-  const { playClip, preloadClip } = useClipPlayer();
   const [selection, setSelection] = useState<Partial<Pair>>();
   const [triedPairs, setTriedPairs] = useState<Pair[]>([]);
 
@@ -37,12 +23,6 @@ export function MatchExercise({ exercise, isAnswered, onSubmit }: ExerciseViewPr
   const lastPair = selection ? undefined : triedPairs.at(-1);
   const wrongPair = lastPair && !isCorrectPair(lastPair) ? lastPair : undefined;
   useAnnouncement(lastPair && (wrongPair ? exerciseStrings.mismatched : exerciseStrings.matched));
-
-  function selectOption(option: Partial<Pair>) {
-    const { word, meaning } = { ...selection, ...option };
-    if (word && meaning) tryPair({ word, meaning });
-    else setSelection(option);
-  }
 
   function tryPair(pair: Pair) {
     const pairs = [...triedPairs, pair];
@@ -55,6 +35,13 @@ export function MatchExercise({ exercise, isAnswered, onSubmit }: ExerciseViewPr
     }
   }
 
+  // With a stable callback, a tap renders only the tiles whose status changed.
+  const selectOption = useLatestCallback((option: Partial<Pair>) => {
+    const { word, meaning } = { ...selection, ...option };
+    if (word && meaning) tryPair({ word, meaning });
+    else setSelection(option);
+  });
+
   function getStatus<Side extends keyof Pair>(side: Side, option: Pair[Side]): OptionStatus {
     if (triedPairs.some((pair) => pair[side] === option && isCorrectPair(pair))) return 'correct';
     if (wrongPair?.[side] === option) return 'wrong';
@@ -64,30 +51,16 @@ export function MatchExercise({ exercise, isAnswered, onSubmit }: ExerciseViewPr
   return (
     <>
       <View style={styles.rows}>
-        {zip(words, exercise.options).map(([word, meaning]) => {
-          const meaningStatus = getStatus('meaning', meaning);
-          return (
-            <View key={word.hanzi} style={styles.row}>
-              <WordTile
-                {...getOptionProps(getStatus('word', word))}
-                expression={word}
-                onPressIn={() => preloadClip(word.audioFile)}
-                onPress={() => {
-                  void playClip(word.audioFile);
-                  selectOption({ word });
-                }}
-              />
-              <OptionButton
-                {...getOptionProps(meaningStatus)}
-                onPress={() => selectOption({ meaning })}
-              >
-                <AppText variant="bodyStrong" color={OPTION_COLORS[meaningStatus].text} isCentered>
-                  {meaning}
-                </AppText>
-              </OptionButton>
-            </View>
-          );
-        })}
+        {zip(words, exercise.options).map(([word, meaning]) => (
+          <View key={word.hanzi} style={styles.row}>
+            <MatchTile option={word} status={getStatus('word', word)} onSelect={selectOption} />
+            <MatchTile
+              option={meaning}
+              status={getStatus('meaning', meaning)}
+              onSelect={selectOption}
+            />
+          </View>
+        ))}
       </View>
       {!isAnswered && (
         <AppText variant="caption" color={wrongPair ? 'onErrorContainer' : 'textMuted'} isCentered>
@@ -101,5 +74,4 @@ export function MatchExercise({ exercise, isAnswered, onSubmit }: ExerciseViewPr
 const styles = StyleSheet.create({
   rows: { flexGrow: 0.6, gap: spacing.sm },
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
-  option: { flex: 1, paddingVertical: 0 },
 });
